@@ -1,0 +1,4 @@
+import type { Translation } from '../../catalogue';
+import type { rewards as english } from '../en/rewards';
+
+export const rewards: Translation<typeof english> = {};
