@@ -1,0 +1,1 @@
+export const API_ORIGIN = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || window.location.origin;
