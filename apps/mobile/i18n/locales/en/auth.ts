@@ -1,1 +1,31 @@
-export const auth = {};
+export const auth = {
+  welcome: {
+    title: 'One card for every local shop',
+    earn: 'Earn with one code',
+    earnHint: 'Show it at the counter, even offline.',
+    redeem: 'Redeem in one tap',
+    redeemHint: 'Each shop keeps your points for its own rewards.',
+    discover: 'Find what’s on nearby',
+    discoverHint: 'Shops and their live events, on a map.',
+  },
+  signIn: 'Sign in',
+  signInTitle: 'Welcome back',
+  signInHint: 'Your card and points are where you left them.',
+  signUp: 'Create account',
+  signUpTitle: 'Get your card',
+  signUpHint: 'It’s free, and ready to scan straight away.',
+  haveAccount: 'I already have an account',
+  noAccount: 'New here? Get your card',
+  email: 'Email',
+  password: 'Password',
+  newPasswordHint: 'At least 8 characters.',
+  displayName: 'Display name',
+  displayNameHint: 'Shown on your card and to the shops that you visit.',
+  demo: {
+    title: 'Try a demo account',
+    hint: 'These people and their shops are invented.',
+    customer: 'Demo customer',
+    owner: 'Demo owner',
+    staff: 'Demo staff',
+  },
+};

@@ -1,0 +1,11 @@
+import { useLiveConnection } from '@/hooks/api/live';
+import { useAccountSync } from '@/hooks/session/account-sync';
+import { useLanguageSync } from '@/hooks/session/language-sync';
+
+/** Runs for as long as someone is signed in, in either mode. A feature adds its always-on hook here. */
+export function SignedInEffects(): null {
+  useLiveConnection();
+  useAccountSync();
+  useLanguageSync();
+  return null;
+}
