@@ -24,6 +24,10 @@ export const common: Translation<typeof english> = {
   undo: 'تراجع',
   loading: 'جارٍ التحميل…',
   openSettings: 'فتح الإعدادات',
+  discard: 'تجاهل',
+  discardQuestion: 'هل تريد تجاهل ما كتبته؟',
+  keepEditing: 'متابعة التعديل',
+  retryMore: 'تعذّر تحميل المزيد. أعد المحاولة',
   errorTitle: 'تعذّر التحميل',
   points: {
     one: 'نقطة واحدة',
