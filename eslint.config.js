@@ -1,10 +1,13 @@
 import { builtinModules } from 'node:module';
 import { join } from 'node:path';
+import javascript from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
-import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+
+// ESLint allows one copy of a plugin, and Expo's config brings this one.
+const importPlugin = expo.find((config) => config.plugins?.import).plugins.import;
 
 const root = import.meta.dirname;
 const APP = 'apps/mobile';
@@ -76,7 +79,7 @@ export default defineConfig(
   {
     files: ['**/*.{js,mjs,ts}'],
     ignores: [`${APP}/**/*.{js,ts}`],
-    extends: [typescript.configs.recommended, importPlugin.flatConfigs.typescript],
+    extends: [javascript.configs.recommended, typescript.configs.recommended],
     plugins: { import: importPlugin },
     languageOptions: { globals: globals.node },
     rules: { eqeqeq: ['error', 'smart'] },
@@ -94,6 +97,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     settings: {
+      'import/extensions': ['.ts', '.tsx'],
       'import/resolver': { typescript: { project: join(root, APP, 'tsconfig.json') } },
     },
     rules: {
