@@ -36,18 +36,20 @@ export function ListRow({
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={44} />}
-      <View style={styles.texts}>
-        <Text variant="label" tone={tone === 'danger' ? tone : 'text'}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" tone="muted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="label" tone={tone === 'danger' ? tone : 'text'}>
+            {title}
           </Text>
-        )}
-        {children}
+          {Boolean(subtitle) && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing ?? (onPress && <Icon icon={ChevronRight} tone="muted" mirrored />)}
       </View>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} tone="muted" mirrored />)}
     </>
   );
   return onPress ? (
@@ -70,5 +72,14 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     paddingVertical: space.md,
   },
   divided: { borderTopWidth: 1, borderTopColor: colors.line },
-  texts: { flex: 1, gap: space.xxs },
+  // A wide badge or button drops below the texts rather than squeezing them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.gap,
+    rowGap: space.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: space.xxs },
 }));

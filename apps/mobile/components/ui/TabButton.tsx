@@ -48,6 +48,17 @@ export function TabButton({
       onPress={onPress}
       style={styles.tab}
     >
+      <Text
+        variant="micro"
+        weight={focused ? 'bold' : 'medium'}
+        tone={tone}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
       {raised ? (
         <View style={styles.discShadow}>
           <View style={styles.disc}>
@@ -73,17 +84,6 @@ export function TabButton({
           )}
         </View>
       )}
-      <Text
-        variant="micro"
-        weight={focused ? 'bold' : 'medium'}
-        tone={tone}
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
-      >
-        {label}
-      </Text>
     </Touchable>
   );
 }
@@ -91,6 +91,8 @@ export function TabButton({
 const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   // A long label takes room from its neighbours before it is cut.
   tab: {
+    // The label comes before the badge in reading order, as it does in the spoken name.
+    flexDirection: 'column-reverse',
     flexGrow: 1,
     flexBasis: 0,
     minWidth: 'auto',
