@@ -33,8 +33,6 @@ export const account: Translation<typeof english> = {
   signOutHint: 'تبقى نقاطك في حسابك. ستحتاج إلى اتصال لتسجيل الدخول من جديد.',
   feedback: {
     offline: 'لا يوجد اتصال. تُعرض البيانات المحفوظة.',
-    offlineTitle: 'أنت غير متصل',
-    slow: 'يستغرق هذا وقتًا أطول من المعتاد.',
     stale: 'تعذّر التحديث.',
     unexpected: 'حدث خطأ. أعد المحاولة.',
     openBilling: 'فتح الاشتراك والفوترة',
@@ -44,9 +42,6 @@ export const account: Translation<typeof english> = {
     notFoundTitle: 'لا يوجد شيء هنا',
     notFoundHint: 'ربما الرابط قديم أو مكتوب خطأً.',
     goHome: 'العودة إلى البداية',
-    discardTitle: 'تجاهل التغييرات؟',
     discardHint: 'لم يُحفظ ما كتبته.',
-    discard: 'تجاهل',
-    keepEditing: 'متابعة التعديل',
   },
 };

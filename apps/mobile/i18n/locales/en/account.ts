@@ -30,8 +30,6 @@ export const account = {
   signOutHint: 'Your points stay in your account. You will need a connection to sign in again.',
   feedback: {
     offline: 'Offline. Showing what was saved.',
-    offlineTitle: 'You’re offline',
-    slow: 'This is taking longer than usual.',
     stale: 'This could not be updated.',
     unexpected: 'Something went wrong. Try again.',
     openBilling: 'Open Plan & billing',
@@ -41,9 +39,6 @@ export const account = {
     notFoundTitle: 'There is nothing here',
     notFoundHint: 'The link may be old or mistyped.',
     goHome: 'Go to the start',
-    discardTitle: 'Discard your changes?',
     discardHint: 'What you typed has not been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
 };

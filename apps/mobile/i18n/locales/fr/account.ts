@@ -33,8 +33,6 @@ export const account: Translation<typeof english> = {
   signOutHint: 'Vos points restent sur votre compte. Il faudra du réseau pour vous reconnecter.',
   feedback: {
     offline: 'Hors ligne. Données enregistrées affichées.',
-    offlineTitle: 'Vous êtes hors ligne',
-    slow: 'C’est plus long que d’habitude.',
     stale: 'La mise à jour a échoué.',
     unexpected: 'Une erreur est survenue. Réessayez.',
     openBilling: 'Ouvrir la facturation',
@@ -44,9 +42,6 @@ export const account: Translation<typeof english> = {
     notFoundTitle: 'Il n’y a rien ici',
     notFoundHint: 'Le lien est peut-être ancien ou mal saisi.',
     goHome: 'Revenir à l’accueil',
-    discardTitle: 'Abandonner vos modifications ?',
     discardHint: 'Votre saisie n’a pas été enregistrée.',
-    discard: 'Abandonner',
-    keepEditing: 'Continuer la saisie',
   },
 };

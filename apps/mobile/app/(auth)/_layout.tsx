@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
+
+export const unstable_settings = { anchor: 'welcome' };
+
+export default function AuthLayout(): ReactNode {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="welcome" />
+    </Stack>
+  );
+}

@@ -1,0 +1,2 @@
+/** Screens draw their own header. */
+export const STACK_OPTIONS = { headerShown: false } as const;
