@@ -2,11 +2,12 @@ import Gift from 'lucide-react-native/icons/gift';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { CATEGORY_ICONS, Card, GradientCard, Icon, IconTile, ListRow, Row, Text } from '@/components/ui';
+import { useWindowDimensions, View } from 'react-native';
+import { CATEGORY_ICONS, Card, GradientCard, Icon, ListRow, Row, Text } from '@/components/ui';
 import { useT } from '@/i18n';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 
+const SHORT_SCREEN = 760;
 const SHOPS = ['cafe', 'bakery', 'beauty', 'books'] as const;
 const PROMISES = [
   { key: 'earn', icon: QrCode, tone: 'primary' },
@@ -18,6 +19,8 @@ const PROMISES = [
 export function Pitch(): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const { colors } = useTheme();
+  const codeSize = useWindowDimensions().height < SHORT_SCREEN ? 48 : 104;
   return (
     <>
       <GradientCard style={styles.hero}>
@@ -35,7 +38,9 @@ export function Pitch(): ReactElement {
               </View>
             ))}
           </Row>
-          <IconTile icon={QrCode} size={72} />
+          <View style={styles.code}>
+            <Icon icon={QrCode} size={codeSize} color={colors.ink} />
+          </View>
         </Row>
       </GradientCard>
       <Card list>
@@ -55,7 +60,8 @@ export function Pitch(): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  hero: { flexGrow: 1, maxHeight: 420, padding: space.xl, gap: space.sm },
+  hero: { flexGrow: 1, padding: space.xl, gap: space.sm },
   art: { flexGrow: 1 },
-  shop: { padding: 9, borderRadius: radius.md, backgroundColor: colors.onGradientTrack },
+  code: { padding: space.md, borderRadius: radius.lg, backgroundColor: colors.white },
+  shop: { padding: space.sm, borderRadius: radius.md, backgroundColor: colors.onGradientTrack },
 }));

@@ -1,13 +1,15 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { RequestError } from '@/components/feedback/RequestError';
-import { SwitchRow } from '@/components/ui';
+import { Column, SwitchRow } from '@/components/ui';
 import { useUpdateMe } from '@/hooks/session/update-me';
 import { useT } from '@/i18n';
 import { useMe } from '@/stores/session';
+import { useTheme } from '@/theme';
 
 export function CardSpendingSwitch(): ReactElement {
   const t = useT();
+  const { space } = useTheme();
   const { cardSpending } = useMe();
   const { mutate, isPending, variables, error } = useUpdateMe();
   return (
@@ -20,7 +22,11 @@ export function CardSpendingSwitch(): ReactElement {
         disabled={isPending}
         onChange={(allowed) => mutate({ body: { cardSpending: allowed } })}
       />
-      <RequestError error={error} />
+      {error && (
+        <Column style={{ paddingBottom: space.md }}>
+          <RequestError error={error} />
+        </Column>
+      )}
     </>
   );
 }

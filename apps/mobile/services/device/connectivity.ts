@@ -36,6 +36,10 @@ export function watchConnectivity(): () => void {
     api(getHealth).then(scheduleProbe, scheduleProbe);
   }
 
+  function probeIfDoubted(seemsOnline: boolean): void {
+    if (seemsOnline !== useConnectionStore.getState().online) probe();
+  }
+
   configure({
     // The default is an address of Google's.
     reachabilityUrl: API_ORIGIN + API_PREFIX + getHealth.path,
@@ -43,9 +47,11 @@ export function watchConnectivity(): () => void {
     reachabilityTest: async (response) => response.ok,
   });
   const stops = [
-    addEventListener(probe),
+    addEventListener(({ isConnected, isInternetReachable }) =>
+      probeIfDoubted(isConnected !== false && isInternetReachable !== false),
+    ),
     onOnlineChange(scheduleProbe),
-    onForegroundChange((inForeground) => inForeground && probe()),
+    onForegroundChange((inForeground) => inForeground && probeIfDoubted(true)),
   ];
   return () => {
     stopped = true;
