@@ -3,7 +3,7 @@ import { chromium, type Browser, type BrowserContext, type Page } from 'playwrig
 import { findChromium } from '../../scripts/lib/chromium';
 import { createCamera, type Camera } from './camera';
 import { PATIENCE_MS } from './patience';
-import { storedSession } from './sign-in';
+import { storedSession } from './accounts';
 
 export interface PhoneOptions {
   signedInAs?: SignedIn;

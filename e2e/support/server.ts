@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { SERVER_BUNDLE } from '../../scripts/lib/paths';
 import { supervise } from '../../scripts/lib/processes';
+import { untilReady } from '../../scripts/lib/server';
 
 export type Settings = Record<string, string | undefined>;
 
@@ -25,24 +26,6 @@ const DEFAULTS: Settings = {
   DEMO: 'off',
   RATE_LIMITS: 'off',
 };
-const READY = /Ready at (http:\/\/[\w.]+:\d+)\s/;
-
-function untilReady(child: ChildProcess): Promise<string> {
-  return new Promise((resolve, reject) => {
-    let printed = '';
-    const read = (text: string): void => {
-      printed += text;
-      const origin = READY.exec(printed)?.[1];
-      if (!origin) return;
-      child.stdout?.off('data', read);
-      child.stderr?.off('data', read);
-      resolve(origin);
-    };
-    child.stdout?.on('data', read);
-    child.stderr?.on('data', read);
-    child.once('close', () => reject(new Error(`The server stopped before it was ready:\n${printed}`)));
-  });
-}
 
 /** Runs the built server. It inherits no settings, so a DATABASE_URL in the shell or in .env is never touched. */
 export async function startServer(overrides: Settings = {}): Promise<Server> {

@@ -48,7 +48,7 @@ export async function capture(command: Command): Promise<{ ok: boolean; output: 
   const child = supervise(
     spawn(process.execPath, args, {
       cwd,
-      env: { ...process.env, ...env },
+      env: { ...process.env, ...(process.stdout.isTTY ? {} : { NO_COLOR: '1' }), ...env },
       stdio: ['ignore', 'pipe', 'pipe'],
     }),
   );
