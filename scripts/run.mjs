@@ -21,6 +21,16 @@ function requireNode() {
   }
 }
 
+/** In a global install from git, npm unpacks into this folder while it is being built, over pnpm's linked files. */
+function refuseGlobalGitInstall() {
+  const global = process.env.npm_config_global === 'true' || process.env.npm_config_location === 'global';
+  if (global && process.env._PACOTE_NO_PREPARE_) {
+    quit(
+      'npm cannot build a git URL during a global install. Run: npm install -g "./$(npm pack --silent URL)"',
+    );
+  }
+}
+
 function install() {
   const wanted = createHash('sha256')
     .update(readFileSync(atRoot('pnpm-lock.yaml')))
@@ -51,6 +61,7 @@ function install() {
 }
 
 requireNode();
+refuseGlobalGitInstall();
 install();
 
 const [command] = process.argv.splice(2, 1);
