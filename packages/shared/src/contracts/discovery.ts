@@ -98,7 +98,8 @@ export type ListedBusiness = z.infer<typeof listedBusiness>;
 export const listBusinesses = route({
   method: 'GET',
   path: '/businesses',
-  summary: 'Businesses, each once: nearest first, or by name when given neither a position nor a box',
+  summary:
+    'Businesses, each once: nearest first, or in a stable order when given neither a position nor a box',
   access: 'user',
   query: pageQuery
     .extend({
