@@ -1,6 +1,7 @@
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { ROOT } from '../lib/paths';
 import { binary, capture, type Command } from '../lib/processes';
 import type { Outcome } from './schedule';
 
@@ -39,6 +40,8 @@ export function vitest(cwd: string, ...args: string[]): Promise<Outcome> {
   return countTests({ args: [binary('vitest'), 'run', ...args, ...reporters], cwd });
 }
 
-export function jest(cwd: string, ...args: string[]): Promise<Outcome> {
-  return countTests({ args: [binary('jest', { installedIn: cwd }), ...args, '--json'], cwd });
+export function jest(cwd: string): Promise<Outcome> {
+  // As pnpm's own launcher does. Babel adds imports of helpers that the app does not declare.
+  const env = { NODE_PATH: join(ROOT, 'node_modules/.pnpm/node_modules') };
+  return countTests({ args: [binary('jest', { installedIn: cwd }), '--json'], cwd, env });
 }
