@@ -2,7 +2,6 @@
 import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { serialize } from 'node:v8';
 import { COORDINATE_SCALE, type CityTables, type PackedStrings, type Region } from '../src/cities/city-index';
 import { CITY_INDEX_FILE } from '../src/cities/city-index-file';
@@ -147,7 +146,7 @@ function buildTables(places: Place[]): CityTables {
   };
 }
 
-const target = fileURLToPath(CITY_INDEX_FILE);
+const target = CITY_INDEX_FILE;
 mkdirSync(dirname(target), { recursive: true });
 // Renamed into place, so that a running server never reads half a file.
 writeFileSync(`${target}.${process.pid}`, serialize(buildTables(readPlaces())));

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { Cities } from './cities';
+import { CitiesController } from './cities.controller';
 
-@Module({ providers: [Cities], exports: [Cities] })
+@Module({ controllers: [CitiesController], providers: [Cities], exports: [Cities] })
 export class CitiesModule {}

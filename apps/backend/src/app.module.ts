@@ -1,0 +1,24 @@
+import 'reflect-metadata';
+import { Module, type DynamicModule } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module';
+import { CitiesModule } from './cities/cities.module';
+import { CommonModule } from './common/common.module';
+import type { Foundation } from './common/foundation';
+import { DiscoveryModule } from './discovery/discovery.module';
+import { ServiceModule } from './service/service.module';
+
+// prettier-ignore
+const FEATURES = [
+  AuthModule,
+  CitiesModule,
+  DiscoveryModule,
+  ServiceModule,
+];
+
+@Module({})
+export class AppModule {
+  /** Timed work runs only where `extras` brings the scheduler: in a server, but not in a command or a test. */
+  static on(foundation: Foundation, ...extras: DynamicModule[]): DynamicModule {
+    return { module: AppModule, imports: [CommonModule.on(foundation), ...extras, ...FEATURES] };
+  }
+}
