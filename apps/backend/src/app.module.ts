@@ -1,17 +1,21 @@
 import 'reflect-metadata';
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
+import { BalancesModule } from './balances/balances.module';
 import { CitiesModule } from './cities/cities.module';
 import { CommonModule } from './common/common.module';
 import type { Foundation } from './common/foundation';
 import { DiscoveryModule } from './discovery/discovery.module';
+import { LedgerModule } from './ledger/ledger.module';
 import { ServiceModule } from './service/service.module';
 
 // prettier-ignore
 const FEATURES = [
   AuthModule,
+  BalancesModule,
   CitiesModule,
   DiscoveryModule,
+  LedgerModule,
   ServiceModule,
 ];
 

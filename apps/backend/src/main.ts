@@ -15,6 +15,13 @@ const COMMANDS = new Map<string, Command>([
       run: async (settings) => (await import('./commands/serve')).serve(settings),
     },
   ],
+  [
+    'check-ledger',
+    {
+      summary: 'Check every balance against its ledger',
+      run: async (settings) => (await import('./commands/check-ledger')).checkLedger(settings),
+    },
+  ],
 ]);
 
 function help(): string {
