@@ -1,1 +1,15 @@
-export const businessPage = {};
+export const businessPage = {
+  balance: 'Your balance',
+  history: 'History',
+  setAside: 'Set aside by open codes: %{points}',
+  firstPoints: 'Show your ID at the counter to earn your first points.',
+  rewards: 'Rewards',
+  noRewards: 'No rewards yet',
+  noRewardsHint: 'Your points are kept for when this shop adds some.',
+  branches: 'Branches',
+  branchCount: { one: '%{count} branch', other: '%{count} branches' },
+  directions: 'Directions to %{name}',
+  noMaps: 'No maps app could be opened.',
+  addFavourite: 'Add to favourites',
+  removeFavourite: 'Remove from favourites',
+};
