@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
-import { useT } from '@/i18n';
-
-export default function MyIdRoute(): ReactElement {
-  const t = useT();
-  return <Screen title={t('account.tabs.myId')} />;
-}
+export { MyId as default } from '@/components/balances/MyId';
