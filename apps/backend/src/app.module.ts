@@ -2,20 +2,28 @@ import 'reflect-metadata';
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { BalancesModule } from './balances/balances.module';
+import { BusinessPageModule } from './business-page/business-page.module';
 import { CitiesModule } from './cities/cities.module';
 import { CommonModule } from './common/common.module';
 import type { Foundation } from './common/foundation';
+import { CounterModule } from './counter/counter.module';
 import { DiscoveryModule } from './discovery/discovery.module';
 import { LedgerModule } from './ledger/ledger.module';
+import { RedemptionsModule } from './redemptions/redemptions.module';
+import { RewardsModule } from './rewards/rewards.module';
 import { ServiceModule } from './service/service.module';
 
 // prettier-ignore
 const FEATURES = [
   AuthModule,
   BalancesModule,
+  BusinessPageModule,
   CitiesModule,
+  CounterModule,
   DiscoveryModule,
   LedgerModule,
+  RedemptionsModule,
+  RewardsModule,
   ServiceModule,
 ];
 

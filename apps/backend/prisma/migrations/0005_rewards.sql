@@ -43,3 +43,4 @@ CREATE TABLE redemptions (
 );
 CREATE INDEX redemptions_open ON redemptions (user_id, business_id, expires_at) WHERE status = 'pending';
 CREATE INDEX redemptions_by_user ON redemptions (user_id, created_at, id);
+CREATE INDEX redemptions_by_reward ON redemptions (reward_id) WHERE status = 'confirmed';
