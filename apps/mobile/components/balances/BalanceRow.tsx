@@ -33,7 +33,9 @@ export function BalanceRow({ card, distance }: BalanceRowProps): ReactElement {
   const { businessId, name, points, closed } = card;
   const progress = progressOf(card);
   const ready = progress.kind === 'ready';
-  const status = [Number.isFinite(distance) && format.distance(distance), describe(progress, t)].filter(Boolean).join(' · ');
+  const status = [Number.isFinite(distance) && format.distance(distance), describe(progress, t)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card
       striped={!closed}
@@ -56,7 +58,12 @@ export function BalanceRow({ card, distance }: BalanceRowProps): ReactElement {
         </Row>
         {ready && <ProgressBar tone="ready" value={1} />}
         {progress.kind === 'saving' && <ProgressBar value={progress.fraction} />}
-        <Text variant="caption" tone={ready ? 'ready' : 'muted'} weight={ready ? 'semibold' : 'regular'} numberOfLines={2}>
+        <Text
+          variant="caption"
+          tone={ready ? 'ready' : 'muted'}
+          weight={ready ? 'semibold' : 'regular'}
+          numberOfLines={2}
+        >
           {status}
         </Text>
       </Column>

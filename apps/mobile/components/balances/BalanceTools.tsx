@@ -17,7 +17,12 @@ interface BalanceToolsProps {
   onSearchingChange: (searching: boolean) => void;
 }
 
-export function BalanceTools({ cards, controls, searching, onSearchingChange }: BalanceToolsProps): ReactElement {
+export function BalanceTools({
+  cards,
+  controls,
+  searching,
+  onSearchingChange,
+}: BalanceToolsProps): ReactElement {
   const t = useT();
   const [sorting, setSorting] = useState(false);
   const { search, category, order } = controls.arrangement;
@@ -33,8 +38,17 @@ export function BalanceTools({ cards, controls, searching, onSearchingChange }: 
 
   const actions = (
     <>
-      <IconButton icon={searching ? X : Search} label={t(searching ? 'balances.search.close' : 'balances.search.open')} onPress={toggleSearch} />
-      <IconButton icon={ArrowDownUp} tone={order === 'recent' ? 'muted' : 'primary'} label={t('balances.sort.title')} onPress={() => setSorting(true)} />
+      <IconButton
+        icon={searching ? X : Search}
+        label={t(searching ? 'balances.search.close' : 'balances.search.open')}
+        onPress={toggleSearch}
+      />
+      <IconButton
+        icon={ArrowDownUp}
+        tone={order === 'recent' ? 'muted' : 'primary'}
+        label={t('balances.sort.title')}
+        onPress={() => setSorting(true)}
+      />
     </>
   );
 
@@ -43,7 +57,12 @@ export function BalanceTools({ cards, controls, searching, onSearchingChange }: 
       <SectionHeader title={t('balances.title')} actions={(cards.length > 0 || searching) && actions} />
       {searching && (
         <>
-          <SearchField autoFocus value={search} onChangeText={controls.setSearch} placeholder={t('balances.search.open')} />
+          <SearchField
+            autoFocus
+            value={search}
+            onChangeText={controls.setSearch}
+            placeholder={t('balances.search.open')}
+          />
           <CategoryChips
             value={category}
             onChange={controls.setCategory}

@@ -18,14 +18,23 @@ export function FullScreenQr({ user, onClose }: { user: User; onClose: () => voi
   const { width, height } = useWindowDimensions();
   useScreenGlow(true);
   return (
-    <Modal animationType="fade" statusBarTranslucent aria-label={t('balances.id.qr')} onRequestClose={onClose}>
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      aria-label={t('balances.id.qr')}
+      onRequestClose={onClose}
+    >
       <ThemeScope scheme="light">
         <Direction style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <Column fill gap="sm" justify="center">
             <Text variant="title" align="center" numberOfLines={2} style={styles.inset}>
               {user.displayName}
             </Text>
-            <QrCode value={user.qrToken} size={Math.min(width, height * 0.55, LARGEST_QR)} label={t('balances.id.qr')} />
+            <QrCode
+              value={user.qrToken}
+              size={Math.min(width, height * 0.55, LARGEST_QR)}
+              label={t('balances.id.qr')}
+            />
             <CodeText variant="title">{formatShortCode(user.shortCode)}</CodeText>
             <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           </Column>

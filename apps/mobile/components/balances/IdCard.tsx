@@ -27,17 +27,31 @@ export function IdCard(): ReactElement {
           <Text level={1} variant="subtitle" tone="onGradient" numberOfLines={1} style={styles.name}>
             {user.displayName}
           </Text>
-          <Touchable accessibilityHint={t('balances.tiers.title')} onPress={() => setOpen('tiers')} style={styles.tier}>
+          <Touchable
+            accessibilityHint={t('balances.tiers.title')}
+            onPress={() => setOpen('tiers')}
+            style={styles.tier}
+          >
             <TierBadge tier={user.tier} show="multiplier" />
           </Touchable>
-          <IconButton icon={Printer} tone="onGradient" label={t('balances.id.print')} onPress={() => router.push('/print')} style={styles.print} />
+          <IconButton
+            icon={Printer}
+            tone="onGradient"
+            label={t('balances.id.print')}
+            onPress={() => router.push('/print')}
+            style={styles.print}
+          />
         </Row>
         <Touchable aria-label={t('balances.id.enlarge')} onPress={() => setOpen('qr')} style={styles.qr}>
-          <QrCode value={user.qrToken} size={Math.min(Math.round(width * 0.6), LARGEST_QR)} label={t('balances.id.qr')} />
+          <QrCode
+            value={user.qrToken}
+            size={Math.min(Math.round(width * 0.6), LARGEST_QR)}
+            label={t('balances.id.qr')}
+          />
         </Touchable>
-          <CodeText variant="label" tone="onGradient">
-            {formatShortCode(user.shortCode)}
-          </CodeText>
+        <CodeText variant="label" tone="onGradient">
+          {formatShortCode(user.shortCode)}
+        </CodeText>
         <TierProgress totalVisits={user.totalVisits} />
       </GradientCard>
       {open === 'qr' && <FullScreenQr user={user} onClose={close} />}

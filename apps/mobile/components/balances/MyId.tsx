@@ -41,7 +41,12 @@ export function MyId(): ReactElement {
           <NewTierNotice />
         </Column>
       )}
-      <BalanceTools cards={cards} controls={controls} searching={searching} onSearchingChange={setSearching} />
+      <BalanceTools
+        cards={cards}
+        controls={controls}
+        searching={searching}
+        onSearchingChange={setSearching}
+      />
       {cards.length > 0 && (!online || balances.isError) && <LastUpdated at={balances.dataUpdatedAt} />}
     </Column>
   );

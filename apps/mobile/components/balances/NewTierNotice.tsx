@@ -19,8 +19,12 @@ export function NewTierNotice(): ReactElement | null {
         <ListRow
           icon={TIER_ICONS[tier]}
           title={t('balances.news.newTier', { tier: t(`common.tiers.${tier}`) })}
-          subtitle={t('balances.news.newTierHint', { multiplier: format.multiplier(TIER_TERMS[tier].percent / 100) })}
-          trailing={<IconButton icon={X} label={t('common.close')} onPress={() => useKnownTier.setState({ tier })} />}
+          subtitle={t('balances.news.newTierHint', {
+            multiplier: format.multiplier(TIER_TERMS[tier].percent / 100),
+          })}
+          trailing={
+            <IconButton icon={X} label={t('common.close')} onPress={() => useKnownTier.setState({ tier })} />
+          }
         />
       </Card>
     </FadeUp>

@@ -16,7 +16,10 @@ export function TierProgress({ totalVisits }: { totalVisits: number }): ReactEle
         </Text>
         <Text variant="caption" tone="onGradient">
           {progress
-            ? t('balances.id.toNextTier', { visits: progress.visitsToGo, tier: t(`common.tiers.${progress.next}`) })
+            ? t('balances.id.toNextTier', {
+                visits: progress.visitsToGo,
+                tier: t(`common.tiers.${progress.next}`),
+              })
             : t('balances.id.topTier')}
         </Text>
       </Row>

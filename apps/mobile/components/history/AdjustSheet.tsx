@@ -10,7 +10,13 @@ import { newId } from '@/services/device/ids';
 
 const FIELDS = adjustBalance.body.omit({ id: true });
 
-export function AdjustSheet({ params, onClose }: { params: CustomerAtBusiness; onClose: () => void }): ReactElement {
+export function AdjustSheet({
+  params,
+  onClose,
+}: {
+  params: CustomerAtBusiness;
+  onClose: () => void;
+}): ReactElement {
   const t = useT();
   // One id for the life of the form: saving again after a lost reply cannot adjust twice.
   const [id] = useState(newId);
@@ -29,7 +35,13 @@ export function AdjustSheet({ params, onClose }: { params: CustomerAtBusiness; o
       onClose={onClose}
       footer={<Button label={t('common.save')} loading={form.submitting} onPress={save} />}
     >
-      <NumberField signed control={form.control} name="points" label={t('balances.adjust.points')} hint={t('balances.adjust.pointsHint')} />
+      <NumberField
+        signed
+        control={form.control}
+        name="points"
+        label={t('balances.adjust.points')}
+        hint={t('balances.adjust.pointsHint')}
+      />
       <TextField
         control={form.control}
         name="reason"

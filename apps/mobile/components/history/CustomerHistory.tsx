@@ -24,7 +24,12 @@ export function CustomerHistory({ customerId }: { customerId: string }): ReactEl
       <QueryState query={account}>
         {({ balance }) => (
           <Ledger totals={balance} history={history}>
-            <Button variant="soft" icon={Pencil} label={t('balances.adjust.title')} onPress={() => setAdjusting(true)} />
+            <Button
+              variant="soft"
+              icon={Pencil}
+              label={t('balances.adjust.title')}
+              onPress={() => setAdjusting(true)}
+            />
           </Ledger>
         )}
       </QueryState>

@@ -31,7 +31,12 @@ export function EntryRow({ entry, opensDay, closesDay }: HistoryRow): ReactEleme
       <Text variant="label" tone={entry.points > 0 ? 'ready' : 'text'} tabular>
         {format.signed(entry.points)}
       </Text>
-      <Text variant="caption" tone="muted" tabular accessibilityLabel={t('balances.history.balanceAfter', { points: entry.balanceAfter })}>
+      <Text
+        variant="caption"
+        tone="muted"
+        tabular
+        accessibilityLabel={t('balances.history.balanceAfter', { points: entry.balanceAfter })}
+      >
         {format.number(entry.balanceAfter)}
       </Text>
     </Column>
@@ -40,7 +45,14 @@ export function EntryRow({ entry, opensDay, closesDay }: HistoryRow): ReactEleme
     <Column gap="sm">
       {opensDay && <SectionHeader quiet title={format.dayHeading(entry.occurredAt)} />}
       <View style={[styles.slice, opensDay && styles.first, closesDay && styles.last]}>
-        <ListRow testID="history-entry" {...LOOKS[entry.kind]} title={title} subtitle={detail} divided={!opensDay} trailing={amounts} />
+        <ListRow
+          testID="history-entry"
+          {...LOOKS[entry.kind]}
+          title={title}
+          subtitle={detail}
+          divided={!opensDay}
+          trailing={amounts}
+        />
       </View>
     </Column>
   );

@@ -49,7 +49,13 @@ interface LedgerProps {
 
 export function NoEntries(): ReactElement {
   const t = useT();
-  return <EmptyState icon={ReceiptText} title={t('balances.history.empty')} hint={t('balances.history.emptyHint')} />;
+  return (
+    <EmptyState
+      icon={ReceiptText}
+      title={t('balances.history.empty')}
+      hint={t('balances.history.emptyHint')}
+    />
+  );
 }
 
 /** A balance and how it came about, the same for the customer and the owner. */

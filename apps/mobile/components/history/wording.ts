@@ -17,7 +17,8 @@ function arithmetic({ pricing }: LedgerEntry, t: Translate, format: Format): Par
     format.number(basePoints),
     `${format.number(TIER_TERMS[tier].percent / 100)} ${t(`common.tiers.${tier}`)}`,
   ];
-  if (boostPercent !== NO_BOOST_PERCENT) factors.push(t('balances.history.boost', { factor: boostPercent / 100 }));
+  if (boostPercent !== NO_BOOST_PERCENT)
+    factors.push(t('balances.history.boost', { factor: boostPercent / 100 }));
   return factors.join(' × ');
 }
 
@@ -37,7 +38,11 @@ function titleAndCause(entry: LedgerEntry, t: Translate, format: Format): [title
   }
 }
 
-export function describeEntry(entry: LedgerEntry, t: Translate, format: Format): { title: string; detail: string } {
+export function describeEntry(
+  entry: LedgerEntry,
+  t: Translate,
+  format: Format,
+): { title: string; detail: string } {
   const [title, cause] = titleAndCause(entry, t, format);
   const operator = entry.operatorName && t('balances.history.by', { name: entry.operatorName });
   return { title, detail: joined(cause, format.time(entry.occurredAt), operator) };

@@ -1,3 +1,4 @@
+import { useBalanceNews } from '@/components/balances/useBalanceNews';
 import { useLiveConnection } from '@/hooks/api/live';
 import { useAccountSync } from '@/hooks/session/account-sync';
 import { useLanguageSync } from '@/hooks/session/language-sync';
@@ -7,5 +8,6 @@ export function SignedInEffects(): null {
   useLiveConnection();
   useAccountSync();
   useLanguageSync();
+  useBalanceNews();
   return null;
 }

@@ -1,5 +1,10 @@
 import { adjustBalance } from '@loyalty/shared/contracts/awards';
-import { getCustomer, ledgerMoved, listCustomerHistory, listHistory } from '@loyalty/shared/contracts/balances';
+import {
+  getCustomer,
+  ledgerMoved,
+  listCustomerHistory,
+  listHistory,
+} from '@loyalty/shared/contracts/balances';
 import type { ReplyOf } from '@loyalty/shared/contracts/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLiveMessage } from '@/hooks/api/live';
@@ -23,7 +28,10 @@ export function useCustomerLedger(params: CustomerAtBusiness): {
     void invalidate(getCustomer, { params: { businessId } });
     void invalidate(listCustomerHistory, { params: { businessId } });
   });
-  return { account: useApiQuery(getCustomer, { params }), history: useApiPages(listCustomerHistory, { params }) };
+  return {
+    account: useApiQuery(getCustomer, { params }),
+    history: useApiPages(listCustomerHistory, { params }),
+  };
 }
 
 export function useAdjustBalance(): ApiMutation<typeof adjustBalance> {

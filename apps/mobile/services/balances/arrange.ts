@@ -25,7 +25,12 @@ export function progressOf({ closed, rewardsReady, nextReward, available }: Bala
   const { title, costPoints } = nextReward;
   // A live award brings the points a moment before the server has counted the rewards again.
   if (available >= costPoints) return { kind: 'ready', count: 1 };
-  return { kind: 'saving', reward: title, pointsToGo: costPoints - available, fraction: available / costPoints };
+  return {
+    kind: 'saving',
+    reward: title,
+    pointsToGo: costPoints - available,
+    fraction: available / costPoints,
+  };
 }
 
 /** In metres, to the nearest branch. Infinity when there is none, or no position. */

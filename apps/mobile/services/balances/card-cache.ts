@@ -21,7 +21,11 @@ function saveCard(card: BalanceCard): void {
   const { businessId } = card;
   queryClient.setQueryData<BalanceCard[]>(
     LIST_KEY,
-    (cards) => cards && (savedCard(businessId) ? cards.map((old) => (old.businessId === businessId ? card : old)) : [...cards, card]),
+    (cards) =>
+      cards &&
+      (savedCard(businessId)
+        ? cards.map((old) => (old.businessId === businessId ? card : old))
+        : [...cards, card]),
   );
   queryClient.setQueryData(queryKeyOf(getBalance, { params: { businessId } }), card);
 }
