@@ -8,7 +8,9 @@ import { CommonModule } from './common/common.module';
 import type { Foundation } from './common/foundation';
 import { CounterModule } from './counter/counter.module';
 import { DiscoveryModule } from './discovery/discovery.module';
+import { EventsModule } from './events/events.module';
 import { LedgerModule } from './ledger/ledger.module';
+import { NotificationsModule } from './notifications/notifications.module';
 import { RedemptionsModule } from './redemptions/redemptions.module';
 import { RewardsModule } from './rewards/rewards.module';
 import { ServiceModule } from './service/service.module';
@@ -21,7 +23,9 @@ const FEATURES = [
   CitiesModule,
   CounterModule,
   DiscoveryModule,
+  EventsModule,
   LedgerModule,
+  NotificationsModule,
   RedemptionsModule,
   RewardsModule,
   ServiceModule,

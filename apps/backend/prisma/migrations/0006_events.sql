@@ -16,6 +16,7 @@ CREATE TABLE events (
   CONSTRAINT events_slots_within_cap CHECK (slots_claimed >= 0 AND slots_claimed <= slot_cap)
 );
 CREATE INDEX events_by_business ON events (business_id, ends_at);
+CREATE INDEX events_to_announce ON events (starts_at) WHERE announced_at IS NULL AND deleted_at IS NULL;
 
 CREATE TABLE event_claims (
   id uuid PRIMARY KEY,
@@ -36,7 +37,8 @@ CREATE INDEX event_claims_by_user ON event_claims (user_id, created_at);
 
 CREATE TABLE notifications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  user_id uuid NOT NULL REFERENCES users,
+  -- No foreign keys: those rows are never deleted, and checking them for a crowd would lock out its awards.
+  user_id uuid NOT NULL,
   business_id uuid NOT NULL,
   type text NOT NULL,
   -- The event, promotion or redemption that it tells of.
