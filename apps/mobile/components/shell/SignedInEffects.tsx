@@ -1,5 +1,6 @@
 import { useBalanceNews } from '@/components/balances/useBalanceNews';
 import { useLiveConnection } from '@/hooks/api/live';
+import { useRedemptionSync } from '@/hooks/redemptions/codes';
 import { useAccountSync } from '@/hooks/session/account-sync';
 import { useLanguageSync } from '@/hooks/session/language-sync';
 
@@ -7,6 +8,7 @@ import { useLanguageSync } from '@/hooks/session/language-sync';
 export function SignedInEffects(): null {
   useLiveConnection();
   useAccountSync();
+  useRedemptionSync();
   useLanguageSync();
   useBalanceNews();
   return null;

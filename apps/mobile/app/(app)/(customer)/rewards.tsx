@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
-import { useT } from '@/i18n';
+import { RewardsTab } from '@/components/rewards/RewardsTab';
 
 export default function RewardsRoute(): ReactElement {
-  const t = useT();
-  return <Screen title={t('account.tabs.rewards')} />;
+  return <RewardsTab />;
 }

@@ -3,6 +3,7 @@ import type { businessPage as english } from '../en/businessPage';
 
 export const businessPage: Translation<typeof english> = {
   balance: 'رصيدك',
+  boost: 'نقاط %{multiplier} حتى %{time}',
   history: 'السجل',
   setAside: 'محجوز برموز مفتوحة: %{points}',
   firstPoints: 'اعرض بطاقتك عند الصندوق لتكسب أولى نقاطك.',

@@ -1,5 +1,6 @@
 export const businessPage = {
   balance: 'Your balance',
+  boost: '%{multiplier} points until %{time}',
   history: 'History',
   setAside: 'Set aside by open codes: %{points}',
   firstPoints: 'Show your ID at the counter to earn your first points.',

@@ -3,6 +3,7 @@ import type { businessPage as english } from '../en/businessPage';
 
 export const businessPage: Translation<typeof english> = {
   balance: 'Votre solde',
+  boost: 'Points %{multiplier} jusqu’au %{time}',
   history: 'Historique',
   setAside: 'Réservés par des codes en cours : %{points}',
   firstPoints: 'Montrez votre carte au comptoir pour gagner vos premiers points.',

@@ -1,0 +1,50 @@
+import type { Reward, RewardShelf } from '@loyalty/shared/contracts/rewards';
+import type { Category } from '@loyalty/shared/rules/categories';
+import { rewardStanding } from '@loyalty/shared/rules/rewards';
+import { TIERS, type Tier } from '@loyalty/shared/rules/tiers';
+
+const SECTIONS = ['ready', 'almost', 'locked'] as const;
+type Section = (typeof SECTIONS)[number];
+
+export interface ShelvedReward {
+  reward: Reward;
+  shelf: RewardShelf;
+}
+
+export type BrowseRow = Section | ShelvedReward;
+
+function folded(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u064b-\u065f]/g, '')
+    .toLowerCase();
+}
+
+/** Each section's name followed by its rewards, the closest to being taken first. */
+export function browseRows(
+  shelves: readonly RewardShelf[],
+  tier: Tier,
+  filter: { search: string; category: Category | null },
+): BrowseRow[] {
+  const words = folded(filter.search).split(/\s+/).filter(Boolean);
+  const found: Record<Section, (ShelvedReward & { distance: number })[]> = {
+    ready: [],
+    almost: [],
+    locked: [],
+  };
+  for (const shelf of shelves) {
+    if (filter.category && shelf.category !== filter.category) continue;
+    for (const reward of shelf.rewards) {
+      if (!words.every((word) => folded(`${reward.title} ${shelf.name}`).includes(word))) continue;
+      const standing = rewardStanding(reward, shelf.balance, tier);
+      if (standing.kind === 'locked')
+        found.locked.push({ reward, shelf, distance: TIERS.indexOf(reward.minTier) });
+      else if (standing.kind === 'short') found.almost.push({ reward, shelf, distance: standing.pointsToGo });
+      // A reward whose points are only set aside stays put, so that the list does not jump after Redeem.
+      else found.ready.push({ reward, shelf, distance: 0 });
+    }
+  }
+  return SECTIONS.flatMap((section): BrowseRow[] =>
+    found[section].length === 0 ? [] : [section, ...found[section].sort((a, b) => a.distance - b.distance)],
+  );
+}
