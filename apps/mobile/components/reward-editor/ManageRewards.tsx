@@ -52,7 +52,6 @@ export function ManageRewards(): ReactElement {
                   {suggestions.map((draft) => (
                     <Chip
                       key={draft.icon}
-                      role="button"
                       icon={REWARD_GLYPHS[draft.icon]}
                       label={draft.title}
                       onPress={() => setEditing(draft)}
