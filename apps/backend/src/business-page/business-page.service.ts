@@ -4,6 +4,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { Outgoing } from '../common/http/handles';
 import { found } from '../common/refused';
+import { EventsService } from '../events/events.service';
 import { Ledger } from '../ledger/ledger';
 import { RewardsService } from '../rewards/rewards.service';
 
@@ -14,6 +15,7 @@ export class BusinessPageService {
     private readonly clock: Clock,
     private readonly ledger: Ledger,
     private readonly rewards: RewardsService,
+    private readonly events: EventsService,
   ) {}
 
   /** A lapsed business keeps its page, because customers can still redeem what they earned. */
@@ -37,9 +39,10 @@ export class BusinessPageService {
         },
       }),
     );
-    const [balance, rewards] = await Promise.all([
+    const [balance, rewards, events] = await Promise.all([
       this.ledger.balanceOf(userId, businessId),
       this.rewards.listOffered(businessId),
+      this.events.listCurrent(businessId, userId),
     ]);
     const { id, name, category, description, branches, ratingSum, ratingCount } = business;
     const [campaign] = business.campaigns;
@@ -51,7 +54,7 @@ export class BusinessPageService {
       branches,
       balance,
       rewards,
-      events: [],
+      events,
       favourite: business.favourites.length > 0,
       boost: campaign
         ? { multiplier: campaign.boostPercent / 100, endsAt: campaign.endsAt, branchIds: campaign.branchIds }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { EventsModule } from '../events/events.module';
 import { LedgerModule } from '../ledger/ledger.module';
 import { RedemptionsModule } from '../redemptions/redemptions.module';
 import { RewardsModule } from '../rewards/rewards.module';
@@ -6,7 +7,7 @@ import { CounterController } from './counter.controller';
 import { CounterService } from './counter.service';
 
 @Module({
-  imports: [LedgerModule, RedemptionsModule, RewardsModule],
+  imports: [EventsModule, LedgerModule, RedemptionsModule, RewardsModule],
   controllers: [CounterController],
   providers: [CounterService],
 })

@@ -15,6 +15,7 @@ import { Limits, WRONG_CODES } from '../common/limits';
 import { cardHashes } from '../common/privacy/cards';
 import { Vault } from '../common/privacy/vault';
 import { Refused } from '../common/refused';
+import { ClaimsService } from '../events/claims.service';
 import { Ledger } from '../ledger/ledger';
 import { toOpenCode, whyClosed } from '../redemptions/redemption-views';
 import { RedemptionsService, type Cashier, type Outcome } from '../redemptions/redemptions.service';
@@ -36,21 +37,23 @@ export class CounterService {
     private readonly ledger: Ledger,
     private readonly rewards: RewardsService,
     private readonly redemptions: RedemptionsService,
+    private readonly claims: ClaimsService,
   ) {}
 
   async lookUpCustomer(cashier: Cashier, card: Card): Promise<Outgoing<CustomerAtCounter>> {
     const { businessId } = cashier;
     const holder = await this.identify(cashier, card);
     const customer = this.toCustomer(holder);
-    const [balance, redemptions, rewards] = await Promise.all([
+    const [balance, redemptions, claims, rewards] = await Promise.all([
       this.ledger.balanceOf(holder.id, businessId),
       this.redemptions.listOpen(holder.id, businessId),
+      this.claims.openClaims(holder.id, businessId),
       this.rewards.listOffered(businessId),
     ]);
     return {
       customer,
       balance,
-      openCodes: redemptions.map(toOpenCode),
+      openCodes: [...redemptions.map(toOpenCode), ...claims],
       affordableRewards: rewards
         .filter((reward) => rewardStanding(reward, balance, customer.tier).kind === 'ready')
         .map(({ id, title, costPoints }) => ({ id, title, costPoints })),
@@ -59,8 +62,11 @@ export class CounterService {
   }
 
   async lookUpCode({ operatorId, businessId }: Cashier, code: string): Promise<Outgoing<CodeAtCounter>> {
-    const { userId, openCode } = await this.limits.countingWrong(WRONG_CODES, operatorId, unknownCode, () =>
-      this.findOpenCode(businessId, code),
+    const { userId, ...openCode } = await this.limits.countingWrong(
+      WRONG_CODES,
+      operatorId,
+      unknownCode,
+      () => this.findOpenCode(businessId, code),
     );
     if (userId === operatorId) throw new Refused(ownCard);
     const [holder] = await this.database.query(findCustomer, userId);
@@ -76,11 +82,15 @@ export class CounterService {
   private async findOpenCode(
     businessId: string,
     code: string,
-  ): Promise<{ userId: string; openCode: Outgoing<OpenCode> }> {
+  ): Promise<Outgoing<OpenCode> & { userId: string }> {
     const redemption = await this.redemptions.findByCode(businessId, code);
-    if (!redemption) throw new Refused(unknownCode);
-    if (redemption.status !== 'pending') throw whyClosed(redemption);
-    return { userId: redemption.userId, openCode: toOpenCode(redemption) };
+    if (redemption) {
+      if (redemption.status !== 'pending') throw whyClosed(redemption);
+      return { ...toOpenCode(redemption), userId: redemption.userId };
+    }
+    const claim = await this.claims.findByCode(businessId, code);
+    if (!claim) throw new Refused(unknownCode);
+    return claim;
   }
 
   /** Only typed codes are rate-limited, since a QR token is too long to guess. */

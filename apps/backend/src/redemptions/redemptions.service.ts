@@ -18,6 +18,7 @@ import { readCursor, timeAndId, toPage } from '../common/paging';
 import { found, Refused } from '../common/refused';
 import type { Account } from '../ledger/account';
 import { Ledger } from '../ledger/ledger';
+import { Notifications } from '../notifications/notifications';
 import { findOfferedReward } from '../rewards/rewards.queries';
 import { cancelCode, confirmCode, issueCode, type Step } from './redemption-steps';
 import { toReceipt, toRedemption } from './redemption-views';
@@ -50,6 +51,7 @@ export class RedemptionsService {
     private readonly clock: Clock,
     private readonly ledger: Ledger,
     private readonly live: Live,
+    private readonly notifications: Notifications,
   ) {}
 
   async issue(userId: string, rewardId: string): Promise<Outcome> {
@@ -80,13 +82,14 @@ export class RedemptionsService {
   }
 
   /** Issues and confirms at once. If the customer has an open code for the reward, that code is used. */
-  redeemWithCard(
+  async redeemWithCard(
     cashier: Cashier,
     userId: string,
     { id, rewardId }: CardRedemptionRequest,
   ): Promise<Outcome> {
     const { businessId } = cashier;
-    return this.run({ userId, businessId }, async (account) => {
+    const notice = { businessId, type: 'card_spent' } as const;
+    const outcome = await this.run({ userId, businessId }, async (account) => {
       const [earlier] = await account.sql.query(findByConfirmation, account.now, userId, id);
       if (earlier) {
         if (earlier.rewardId !== rewardId || earlier.businessId !== businessId) throw new Refused(idReused);
@@ -96,8 +99,11 @@ export class RedemptionsService {
       const offered = await account.sql.query(findOfferedReward, rewardId);
       const reward = found(offered.find((candidate) => candidate.businessId === businessId));
       const { row } = await issueCode(account, userId, reward);
+      await this.notifications.add(account.sql, { ...notice, userId, sourceId: row.id, subject: row.title });
       return confirmCode(account, row.id, { ...cashier, confirmationId: id });
     });
+    if (outcome.changed) this.notifications.push([userId], { ...notice, subject: outcome.receipt.title });
+    return outcome;
   }
 
   async read(userId: string, id: string): Promise<RedemptionReceipt> {
