@@ -3,6 +3,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { BalancesModule } from './balances/balances.module';
 import { BusinessPageModule } from './business-page/business-page.module';
+import { BusinessesModule } from './businesses/businesses.module';
 import { CitiesModule } from './cities/cities.module';
 import { CommonModule } from './common/common.module';
 import type { Foundation } from './common/foundation';
@@ -13,6 +14,7 @@ import { LedgerModule } from './ledger/ledger.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { RedemptionsModule } from './redemptions/redemptions.module';
 import { RewardsModule } from './rewards/rewards.module';
+import { PricingModule } from './pricing/pricing.module';
 import { ServiceModule } from './service/service.module';
 
 // prettier-ignore
@@ -20,6 +22,7 @@ const FEATURES = [
   AuthModule,
   BalancesModule,
   BusinessPageModule,
+  BusinessesModule,
   CitiesModule,
   CounterModule,
   DiscoveryModule,
@@ -28,6 +31,7 @@ const FEATURES = [
   NotificationsModule,
   RedemptionsModule,
   RewardsModule,
+  PricingModule,
   ServiceModule,
 ];
 
