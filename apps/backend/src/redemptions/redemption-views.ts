@@ -1,12 +1,12 @@
 import type { Balance } from '@loyalty/shared/contracts/balances';
 import type { OpenCode } from '@loyalty/shared/contracts/counter';
 import {
-  alreadyConfirmed,
   codeCanceled,
   codeExpired,
   type Redemption,
   type RedemptionReceipt,
 } from '@loyalty/shared/contracts/redemptions';
+import { usedBefore } from '../common/counter-codes';
 import type { Outgoing } from '../common/http/handles';
 import { Refused } from '../common/refused';
 import type { RedemptionRow } from './redemptions.queries';
@@ -41,10 +41,5 @@ export function toOpenCode({ id, code, title, costPoints, expiresAt }: Redemptio
 export function whyClosed({ status, settledAt, branchName, timeZone }: RedemptionRow): Refused {
   if (status === 'canceled') return new Refused(codeCanceled);
   if (!settledAt || !branchName || !timeZone) return new Refused(codeExpired);
-  return new Refused(alreadyConfirmed, {
-    branch: branchName,
-    // Sweden writes 2027-03-14 09:30, which reads the same in every language.
-    time: settledAt.toLocaleString('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
-    confirmedAt: settledAt.toISOString(),
-  });
+  return usedBefore(settledAt, branchName, timeZone);
 }
