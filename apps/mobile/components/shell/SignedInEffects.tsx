@@ -1,6 +1,7 @@
 import { useBalanceNews } from '@/components/balances/useBalanceNews';
 import { useLiveConnection } from '@/hooks/api/live';
 import { useRedemptionSync } from '@/hooks/redemptions/codes';
+import { useAwardSync } from '@/hooks/counter/queue';
 import { useAccountSync } from '@/hooks/session/account-sync';
 import { useLanguageSync } from '@/hooks/session/language-sync';
 
@@ -9,6 +10,7 @@ export function SignedInEffects(): null {
   useLiveConnection();
   useAccountSync();
   useRedemptionSync();
+  useAwardSync();
   useLanguageSync();
   useBalanceNews();
   return null;

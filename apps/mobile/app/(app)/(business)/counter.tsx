@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
-import { useT } from '@/i18n';
+import { Counter } from '@/components/counter/Counter';
 
 export default function CounterRoute(): ReactElement {
-  const t = useT();
-  return <Screen title={t('account.tabs.counter')} />;
+  return <Counter />;
 }
