@@ -8,6 +8,7 @@ import { CitiesModule } from './cities/cities.module';
 import { CommonModule } from './common/common.module';
 import type { Foundation } from './common/foundation';
 import { CounterModule } from './counter/counter.module';
+import { DemoModule } from './demo/demo.module';
 import { DiscoveryModule } from './discovery/discovery.module';
 import { EventsModule } from './events/events.module';
 import { LedgerModule } from './ledger/ledger.module';
@@ -25,6 +26,7 @@ const FEATURES = [
   BusinessesModule,
   CitiesModule,
   CounterModule,
+  DemoModule,
   DiscoveryModule,
   EventsModule,
   LedgerModule,

@@ -6,6 +6,8 @@ import { openFoundation, type Foundation } from '../common/foundation';
 import { createHttpServer } from '../common/http/http-server';
 import type { Settings } from '../common/settings/settings';
 import { StartupError } from '../common/startup-error';
+import { DemoEvents } from '../demo/demo-events';
+import { seedDemoIfNew } from '../demo/seed';
 import { readDemoInfo } from '../service/demo-info';
 
 /** Tried before the database opens, so that a busy port is reported at once. */
@@ -43,7 +45,9 @@ async function welcome(origin: string, foundation: Foundation): Promise<string> 
 export async function serve(settings: Settings): Promise<void> {
   await checkAddress(settings);
   const foundation = await openFoundation(settings);
+  await seedDemoIfNew(foundation);
   const app = await createHttpServer(AppModule.on(foundation, ScheduleModule.forRoot()), settings);
+  await app.get(DemoEvents).topUp();
   const { HOST, PORT } = settings.env;
   await app.listen(PORT, HOST);
   const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
