@@ -34,7 +34,7 @@ export class Client {
     const text = await response.text();
     const body = text ? JSON.parse(text) : undefined;
     deepStrictEqual(body, (response.ok ? route.reply : errorBody)?.parse(body));
-    return { status: response.status, body };
+    return { status: response.status, body: body as Reply<R>['body'] };
   }
 
   /** The body of a call that must succeed. */

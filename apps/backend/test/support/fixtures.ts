@@ -38,7 +38,7 @@ export async function listen(person: Client, watching: string[] = []): Promise<L
     forceNew: true,
   });
   const log: [string, never][] = [];
-  socket.onAny((name: string, payload: never) => log.push([name, payload]));
+  socket.onAny((name: string, payload: unknown) => log.push([name, payload as never]));
   await new Promise<void>((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
   await socket.emitWithAck(WATCH, watching);
   return {
