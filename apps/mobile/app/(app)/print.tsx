@@ -1,0 +1,1 @@
+export { PrintCard as default } from '@/components/card/PrintCard';
