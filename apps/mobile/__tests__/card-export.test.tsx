@@ -11,6 +11,7 @@ jest.mock('expo-media-library/legacy', () => ({
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///card.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-view-shot', () => ({
   captureRef: async (_view, { result }) =>
     result === 'data-uri' ? 'data:image/png;base64,AAAA' : '/card.png',

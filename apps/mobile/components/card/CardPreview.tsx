@@ -6,6 +6,9 @@ import { CARD, CARD_QR, CARD_TEXT, type CardLine } from '@/services/card/card-la
 import { makeStyles } from '@/theme';
 import { fontFor } from '@/theme/fonts';
 
+/** In ems. Taller than the leading, since a single line is clipped to its box and Arabic dots hang low. */
+const LINE_BOX = 2;
+
 interface CardPreviewProps {
   qrToken: string;
   lines: CardLine[];
@@ -45,7 +48,8 @@ export function CardPreview({ qrToken, lines, ref }: CardPreviewProps): ReactEle
                   style={{
                     ...fontFor(typeface, weight),
                     fontSize: size * scale,
-                    lineHeight: size * CARD_TEXT.leading * scale,
+                    lineHeight: size * LINE_BOX * scale,
+                    marginTop: (size * (CARD_TEXT.leading - LINE_BOX) * scale) / 2,
                     writingDirection: direction,
                   }}
                 >

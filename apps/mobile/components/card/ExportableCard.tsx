@@ -12,7 +12,7 @@ import type { CardAction, CardOutcome } from '@/services/device/card-export.type
 import { useMe } from '@/stores/session';
 import { CardPreview } from './CardPreview';
 
-const HALF = { flexGrow: 1, flexBasis: 136 } as const;
+const HALF = { flexGrow: 1, flexBasis: 150 } as const;
 
 export function ExportableCard(): ReactElement {
   const t = useT();
