@@ -323,6 +323,19 @@ describe('races', { repeats: ROUNDS - 1 }, () => {
     expect(await balance()).toMatchObject({ points: 400, available: 400 });
   });
 
+  test('different codes confirmed together are each deducted, from the right customer', async () => {
+    const [first, second] = [await scene(500), await scene(300)];
+    const codes = [await first.redeem(), await first.redeem(await first.addReward({ costPoints: 30 }))];
+    const { body: other } = await second.redeem();
+    const replies = await Promise.all([
+      ...codes.map(({ body }) => first.confirm(body)),
+      second.confirm(other),
+    ]);
+    expect(replies.map(({ body }) => body.id)).toEqual([...codes.map(({ body }) => body.id), other.id]);
+    expect(await first.balance()).toMatchObject({ points: 370, available: 370 });
+    expect(await second.balance()).toMatchObject({ points: 200, available: 200 });
+  });
+
   test('confirm against cancel has one winner', async () => {
     const { redeem, confirm, cancel, balance } = await scene();
     const { body: code } = await redeem();

@@ -4,6 +4,7 @@ import { CODE_LIFETIME_MS, rewardStanding } from '@loyalty/shared/rules/rewards'
 import { issueCounterCode } from '../common/counter-codes';
 import { found, Refused } from '../common/refused';
 import type { Account } from '../ledger/account';
+import type { NewEntry } from '../ledger/entries';
 import type { OfferedReward } from '../rewards/rewards.queries';
 import { whyClosed } from './redemption-views';
 import { findById, findOpen, insertPending, settleOpen, type RedemptionRow } from './redemptions.queries';
@@ -20,6 +21,18 @@ export interface Confirmation {
   operatorId: string;
   branchId: string;
   confirmationId?: string;
+}
+
+export function deductionFor(row: RedemptionRow, { operatorId, branchId }: Confirmation): NewEntry {
+  return {
+    id: randomUUID(),
+    kind: 'redemption',
+    points: -row.costPoints,
+    branchId,
+    operatorId,
+    label: row.title,
+    sourceId: row.id,
+  };
 }
 
 async function reread({ sql, now }: Account, id: string): Promise<RedemptionRow> {
@@ -73,15 +86,7 @@ export async function confirmCode(
     return { row: closed, changed: false };
   }
   account.setAside(-row.costPoints);
-  await account.post({
-    id: randomUUID(),
-    kind: 'redemption',
-    points: -row.costPoints,
-    branchId,
-    operatorId,
-    label: row.title,
-    sourceId: id,
-  });
+  await account.post(deductionFor(row, { operatorId, branchId }));
   return { row, changed: true };
 }
 

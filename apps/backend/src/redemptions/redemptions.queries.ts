@@ -1,5 +1,6 @@
 import type { Redemption } from '@loyalty/shared/contracts/redemptions';
 import { statement } from '../common/database/sql';
+import { setAsideSql, type StoredBalance } from '../ledger/ledger.queries';
 
 export interface RedemptionRow extends Omit<Redemption, 'createdAt' | 'expiresAt' | 'settledAt'> {
   userId: string;
@@ -104,3 +105,42 @@ export const settleOpen = statement<
     WHERE redemption.id = $2 AND ${IS_OPEN}
     RETURNING *
   ) ${rowsOf('settled')}`);
+
+/** Locks in id order, as batches of awards do, so that batches cannot deadlock. */
+export const lockHolders = statement<[redemptionIds: string[]], { id: string; totalVisits: number }>(`
+  SELECT id, total_visits AS "totalVisits" FROM users
+  WHERE id = ANY (ARRAY(SELECT user_id FROM redemptions WHERE id = ANY ($1::uuid[]))) AND deleted_at IS NULL
+  ORDER BY id FOR NO KEY UPDATE`);
+
+/** Confirms at most one open, funded code for each locked customer. The balance is the one from before. */
+export const confirmMany = statement<
+  [now: Date, requests: string, lockedUserIds: string[]],
+  RedemptionRow & StoredBalance & { index: number }
+>(`
+  WITH chosen AS (
+    SELECT DISTINCT ON (redemption.user_id) asked.*, balance.points, balance.visits, balance.last_visit_at,
+      held.set_aside
+    FROM json_to_recordset($2::text::json) AS asked (
+      index integer, id uuid, code text, "businessId" uuid, "branchId" uuid, "operatorId" uuid, "confirmationId" uuid)
+    -- OFFSET 0 keeps these as lookups by key, whatever the planner guesses about the size of the batch.
+    CROSS JOIN LATERAL (SELECT * FROM redemptions WHERE id = asked.id OFFSET 0) redemption
+    CROSS JOIN LATERAL (
+      SELECT * FROM balances WHERE user_id = redemption.user_id AND business_id = redemption.business_id OFFSET 0
+    ) balance
+    CROSS JOIN LATERAL (
+      SELECT ${setAsideSql('redemption.user_id', 'redemption.business_id', '$1')} AS set_aside OFFSET 0
+    ) held
+    WHERE ${IS_OPEN} AND redemption.code = asked.code AND redemption.business_id = asked."businessId"
+      AND redemption.user_id <> asked."operatorId" AND redemption.user_id = ANY ($3::uuid[])
+      AND balance.points >= held.set_aside
+    ORDER BY redemption.user_id, asked.index
+  ), settled AS (
+    UPDATE redemptions redemption
+    SET status = 'confirmed', settled_at = $1, confirmed_branch_id = chosen."branchId",
+      confirmation_id = chosen."confirmationId"
+    FROM chosen WHERE redemption.id = chosen.id AND redemption.id = ANY (ARRAY(SELECT id FROM chosen))
+    RETURNING redemption.*
+  )
+  SELECT confirmed.*, chosen.index, chosen.points, chosen.visits, chosen.last_visit_at AS "lastVisitAt",
+    chosen.set_aside AS "setAside"
+  FROM (${rowsOf('settled')}) confirmed JOIN chosen USING (id)`);

@@ -20,6 +20,7 @@ import type { Account } from '../ledger/account';
 import { Ledger } from '../ledger/ledger';
 import { Notifications } from '../notifications/notifications';
 import { findOfferedReward } from '../rewards/rewards.queries';
+import { ConfirmationBatches } from './confirmation-batches';
 import { cancelCode, confirmCode, issueCode, type Step } from './redemption-steps';
 import { toReceipt, toRedemption } from './redemption-views';
 import {
@@ -51,6 +52,7 @@ export class RedemptionsService {
     private readonly clock: Clock,
     private readonly ledger: Ledger,
     private readonly live: Live,
+    private readonly batches: ConfirmationBatches,
     private readonly notifications: Notifications,
   ) {}
 
@@ -67,6 +69,11 @@ export class RedemptionsService {
     id: string,
     { code, confirmationId }: { code: string; confirmationId?: string },
   ): Promise<RedemptionReceipt> {
+    const batched = await this.batches.confirm({ ...cashier, id, code, confirmationId });
+    if (batched) {
+      this.announce(batched.userId, batched.receipt);
+      return batched.receipt;
+    }
     const row = await this.findByCode(cashier.businessId, code);
     if (row?.id !== id) throw new Refused(unknownCode);
     if (row.userId === cashier.operatorId) throw new Refused(ownCard);
@@ -144,12 +151,12 @@ export class RedemptionsService {
       const { row, changed } = await step(account);
       return { receipt: toReceipt(row, account.balance), changed };
     });
-    if (outcome.changed) {
-      const { id, status } = outcome.receipt;
-      this.live.send(rooms.user(userId), redemptionChanged, { id, businessId, status });
-      if (status === 'confirmed')
-        this.live.sendMerged(rooms.owner(businessId), rewardsChanged, { businessId });
-    }
+    if (outcome.changed) this.announce(userId, outcome.receipt);
     return outcome;
+  }
+
+  private announce(userId: string, { id, businessId, status }: Redemption): void {
+    this.live.send(rooms.user(userId), redemptionChanged, { id, businessId, status });
+    if (status === 'confirmed') this.live.sendMerged(rooms.owner(businessId), rewardsChanged, { businessId });
   }
 }

@@ -1,5 +1,6 @@
 import type { OwnedReward, Reward, RewardShelf } from '@loyalty/shared/contracts/rewards';
 import { statement } from '../common/database/sql';
+import { setAsideSql } from '../ledger/ledger.queries';
 
 const REWARD_COLUMNS = `reward.id, reward.title, reward.description, reward.terms, reward.icon,
   reward.cost_points AS "costPoints", reward.min_tier::text AS "minTier"`;
@@ -36,9 +37,7 @@ export const findShelves = statement<
     favourite.user_id IS NOT NULL AS favourite,
     json_build_object(
       'points', coalesce(balance.points, 0),
-      'available', coalesce(balance.points, 0) - (
-        SELECT coalesce(sum(cost_points), 0) FROM redemptions
-        WHERE user_id = $1 AND business_id = business.id AND status = 'pending' AND expires_at > $2)
+      'available', coalesce(balance.points, 0) - ${setAsideSql('$1', 'business.id', '$2')}
     ) AS balance,
     (SELECT coalesce(json_agg(offered), '[]') FROM (${offeredBy('business.id')}) offered) AS rewards
   FROM (SELECT * FROM balances WHERE user_id = $1) balance
