@@ -83,8 +83,13 @@ export class ClaimsService {
       await sql.query(markFulfilled, claimId, counter.branchId, confirmationId ?? null, this.clock.now());
       return this.read(sql, claimId);
     });
-    this.news.claimsChanged([named.userId], named.businessId, claimId);
+    this.news.claimsChanged([named.userId], named.businessId);
     return toClaim(fulfilled, this.clock.now());
+  }
+
+  async readOwn(userId: string, claimId: string): Promise<Claim> {
+    const rows = await this.database.query(findClaim, claimId);
+    return toClaim(found(rows.find((row) => row.userId === userId)), this.clock.now());
   }
 
   /** The customer's claims, at one business or all, for events whose codes could still be open. */

@@ -34,9 +34,8 @@ export class EventNews {
     this.map.businessChanged(businessId);
   }
 
-  claimsChanged(userIds: readonly string[], businessId: string, fulfilledId?: string): void {
-    if (userIds.length > 0)
-      this.live.send(userIds.map(rooms.user), claimsChanged, { businessId, fulfilledId });
+  claimsChanged(userIds: readonly string[], businessId: string): void {
+    if (userIds.length > 0) this.live.send(userIds.map(rooms.user), claimsChanged, { businessId });
   }
 
   @Interval(SECOND_MS)

@@ -4,6 +4,7 @@ import {
   deleteEvent,
   endEvent,
   fulfilClaim,
+  getClaim,
   listEvents,
   listOpenClaims,
   listUpcomingEvents,
@@ -67,6 +68,11 @@ export class EventsController {
     return this.limits.countingWrong(WRONG_CODES, userId, unknownCode, () =>
       this.claims.fulfil(userId, counter, { ...body, ...params }),
     );
+  }
+
+  @Handles(getClaim)
+  readClaim({ userId, params }: Call<typeof getClaim>): Answer<typeof getClaim> {
+    return this.claims.readOwn(userId, params.claimId);
   }
 
   @Handles(listOpenClaims)

@@ -2,6 +2,7 @@ import type { BusinessPage } from '@loyalty/shared/contracts/business-page';
 import type { Reward } from '@loyalty/shared/contracts/rewards';
 import Gift from 'lucide-react-native/icons/gift';
 import { useState, type ReactElement } from 'react';
+import { BusinessEvents } from '@/components/events/BusinessEvents';
 import { QueryState } from '@/components/feedback/QueryState';
 import { CodeSheet } from '@/components/redemptions/CodeSheet';
 import { OpenCodes } from '@/components/redemptions/OpenCodes';
@@ -48,6 +49,7 @@ function Shopfront({ page }: { page: BusinessPage }): ReactElement {
           codes={redeeming.openCodes.filter(({ businessId }) => businessId === page.id)}
           onShow={redeeming.show}
         />
+        <BusinessEvents events={page.events} />
         <SectionHeader title={t('businessPage.rewards')} />
         {page.rewards.map((reward) => (
           <RewardTile

@@ -5,6 +5,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
+import { OpenClaims } from '@/components/events/OpenClaims';
 import { QueryState } from '@/components/feedback/QueryState';
 import { CodeSheet } from '@/components/redemptions/CodeSheet';
 import { OpenCodes } from '@/components/redemptions/OpenCodes';
@@ -97,6 +98,7 @@ export function RewardsTab(): ReactElement {
         header={
           <>
             <OpenCodes codes={redeeming.openCodes} onShow={redeeming.show} />
+            <OpenClaims />
             {(categories.length > 1 || category !== null) && (
               <CategoryChips value={category} onChange={setCategory} categories={categories} />
             )}

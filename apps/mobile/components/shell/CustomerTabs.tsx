@@ -6,16 +6,18 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { TabBar, type Tab } from '@/components/ui';
+import { useUnreadCount } from '@/hooks/notifications/inbox';
 import { useT } from '@/i18n';
 import { STACK_OPTIONS } from './stack-options';
 
 export function CustomerTabs(): ReactElement {
   const t = useT();
+  const unread = useUnreadCount();
   const tabs: Tab[] = [
     { name: 'rewards', label: t('account.tabs.rewards'), icon: Gift },
     { name: 'discover', label: t('account.tabs.discover'), icon: Compass },
     { name: 'index', label: t('account.tabs.myId'), icon: QrCode, raised: true },
-    { name: 'notifications', label: t('account.tabs.notifications'), icon: Bell },
+    { name: 'notifications', label: t('account.tabs.notifications'), icon: Bell, badge: unread },
     { name: 'profile', label: t('account.tabs.profile'), icon: User },
   ];
   return (

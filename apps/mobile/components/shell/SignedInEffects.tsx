@@ -2,6 +2,9 @@ import { useBalanceNews } from '@/components/balances/useBalanceNews';
 import { useLiveConnection } from '@/hooks/api/live';
 import { useRedemptionSync } from '@/hooks/redemptions/codes';
 import { useAwardSync } from '@/hooks/counter/queue';
+import { useEventSync } from '@/hooks/events/claims';
+import { useInboxSync } from '@/hooks/notifications/inbox';
+import { useEventReminders } from '@/hooks/notifications/reminders';
 import { useAccountSync } from '@/hooks/session/account-sync';
 import { useLanguageSync } from '@/hooks/session/language-sync';
 
@@ -13,5 +16,8 @@ export function SignedInEffects(): null {
   useAwardSync();
   useLanguageSync();
   useBalanceNews();
+  useEventSync();
+  useInboxSync();
+  useEventReminders();
   return null;
 }

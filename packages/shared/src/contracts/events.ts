@@ -151,6 +151,14 @@ export const fulfilClaim = route({
   refusals: [alreadyConfirmed, codeExpired, codeCanceled, unknownCode, ownCard],
 });
 
+export const getClaim = route({
+  method: 'GET',
+  path: '/claims/:claimId',
+  summary: 'One of the customer’s claims',
+  access: 'user',
+  reply: claim,
+});
+
 export const listOpenClaims = route({
   method: 'GET',
   path: '/me/claims',
@@ -177,4 +185,4 @@ export const listUpcomingEvents = route({
 /** To a business's public room and its owner, merged during bursts: an event changed or lost a slot. */
 export const eventsChanged = liveMessage<{ businessId: string }>('events.changed');
 /** To a customer: one of their claims was made, fulfilled, moved or withdrawn. */
-export const claimsChanged = liveMessage<{ businessId: string; fulfilledId?: string }>('claims.changed');
+export const claimsChanged = liveMessage<{ businessId: string }>('claims.changed');

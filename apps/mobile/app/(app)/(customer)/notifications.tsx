@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
-import { useT } from '@/i18n';
+import { Inbox } from '@/components/notifications/Inbox';
 
 export default function NotificationsRoute(): ReactElement {
-  const t = useT();
-  return <Screen title={t('account.tabs.notifications')} />;
+  return <Inbox />;
 }

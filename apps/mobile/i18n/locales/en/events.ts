@@ -1,1 +1,53 @@
-export const events = {};
+export const events = {
+  title: 'Events',
+  unlimited: 'No limit on slots',
+  slotsLeft: {
+    one: '%{left} of %{count} slot left',
+    other: '%{left} of %{count} slots left',
+  },
+  claimed: '%{total} claimed',
+  status: {
+    scheduled: 'Starts %{time}',
+    live: 'Live · ends %{time}',
+    full: 'Event full · ends %{time}',
+    ended: 'Ended %{time}',
+  },
+  claim: {
+    action: 'Claim slot',
+    actionFor: 'Claim slot: %{title}',
+    showCode: 'Show code',
+    used: 'Collected',
+    show: 'Show this at %{name}',
+    terms: 'It costs no points, and works once at any branch until %{time}.',
+    pinned: 'Your slot at %{name} · until %{time}',
+    enjoy: 'Collected. Enjoy!',
+    closed: 'This code is no longer valid',
+  },
+  empty: 'No events yet',
+  emptyHint: 'A live event turns your pin amber on the map, and your customers are told when it starts.',
+  editNamed: 'Edit %{title}',
+  deleteNamed: 'Delete %{title}',
+  end: {
+    action: 'End now',
+    question: 'End “%{title}” now?',
+    effect:
+      'Nobody else can claim. Codes more than 15 minutes old stop working, and everyone holding a code is told.',
+  },
+  delete: {
+    action: 'Delete event',
+    question: 'Delete “%{title}”?',
+    effect: 'Unused codes stop working at once, and their holders are told.',
+  },
+  form: {
+    new: 'New event',
+    edit: 'Edit event',
+    title: 'Title',
+    starts: 'Starts',
+    ends: 'Ends',
+    slots: 'Slots',
+    slotsHint: 'First come, first served. Leave empty for no limit.',
+    reward: 'Reward',
+    rewardHint: 'Claiming costs no points. A tier-only reward keeps its lock.',
+    noReward: 'None',
+  },
+};
