@@ -13,7 +13,6 @@ import { Limits } from './limits';
 import { Live } from './live/live';
 import { LiveGateway } from './live/live.gateway';
 import { Log } from './log';
-import { Mailer } from './mailer';
 import { Vault } from './privacy/vault';
 import { Settings } from './settings/settings';
 
@@ -30,7 +29,6 @@ export class CommonModule {
       Limits,
       Live,
       Log,
-      Mailer,
     ];
     return {
       module: CommonModule,

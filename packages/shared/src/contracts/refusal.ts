@@ -77,8 +77,3 @@ export const overQuota = refusal(409, 'over_quota', {
   fr: 'La limite est de %{quota}. Supprimez-en un avant d’en ajouter.',
   ar: 'الحد الأقصى %{quota}. احذف واحدًا قبل إضافة غيره.',
 });
-export const mailUnavailable = refusal(503, 'mail_unavailable', {
-  en: 'The email could not be sent. Try again later.',
-  fr: 'L’e-mail n’a pas pu être envoyé. Réessayez plus tard.',
-  ar: 'تعذّر إرسال البريد الإلكتروني. أعد المحاولة لاحقًا.',
-});

@@ -14,24 +14,16 @@ import { apiHeaders, pageHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const BODY_LIMIT = 64 * 1024;
-const WEBHOOK_BODY_LIMIT = 1024 * 1024;
 // Below this, compressing costs more time than it saves on the wire.
 const COMPRESS_FROM_BYTES = 4096;
-
-/** A route whose path ends so gets a larger limit, and its body as the bytes that were signed. */
-const WEBHOOK_SUFFIX = '/webhook';
 
 function readJsonBodies(fastify: FastifyInstance): void {
   const parseJson = fastify.getDefaultJsonParser('error', 'error');
   fastify.removeAllContentTypeParsers();
   fastify.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
-    if (request.routeOptions.url?.endsWith(WEBHOOK_SUFFIX)) done(null, bytes);
     // Many clients label a POST as JSON even when it has no body.
-    else if (bytes.length === 0) done(null, undefined);
+    if (bytes.length === 0) done(null, undefined);
     else void parseJson(request, bytes.toString(), done);
-  });
-  fastify.addHook('onRoute', (route) => {
-    if (route.url.endsWith(WEBHOOK_SUFFIX)) route.bodyLimit = WEBHOOK_BODY_LIMIT;
   });
 }
 

@@ -21,8 +21,6 @@ export function pageHeaders({ env, production }: Settings): OutgoingHttpHeaders 
     strictTransportSecurity: production,
     // Google checks a browser key against the referring origin.
     referrerPolicy: { policy: 'strict-origin' },
-    // The billing page opens in a window that the app watches for its return.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     contentSecurityPolicy: {
       directives: {
         // The QR decoder is WebAssembly.

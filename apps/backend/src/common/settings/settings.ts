@@ -6,7 +6,6 @@ import { StartupError } from '../startup-error';
 export const IN_MEMORY = 'memory';
 
 const onOrOff = z.stringbool({ error: 'must be on or off' }).default(true);
-const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 const key = z
   .string()
   .trim()
@@ -21,7 +20,6 @@ const environment = z.object({
   NODE_ENV: z.string().optional(),
   PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: webAddress.optional(),
   TRUST_PROXY: z.string().optional(),
   WEB_DIR: z.string().default(join(BACKEND_DIR, '../mobile/dist')),
   LOG_LEVEL: z
@@ -50,20 +48,7 @@ const environment = z.object({
     .refine((hours) => Math.abs(hours) <= 240_000, 'must be within 240000 hours')
     .default(0),
 
-  SMTP_URL: z
-    .string()
-    .regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// address')
-    .optional(),
-  MAIL_FROM: z.string().default('Universal Loyalty Rewards <no-reply@localhost>'),
-  SMS_GATEWAY_URL: webAddress.optional(),
-  SMS_GATEWAY_TOKEN: z.string().optional(),
   GOOGLE_MAPS_WEB_KEY: z.string().optional(),
-
-  STRIPE_SECRET_KEY: z.string().optional(),
-  STRIPE_WEBHOOK_SECRET: z.string().optional(),
-  STRIPE_PRICE_STARTER: z.string().optional(),
-  STRIPE_PRICE_GROWTH: z.string().optional(),
-  STRIPE_PRICE_MULTI: z.string().optional(),
 });
 
 type Environment = z.output<typeof environment>;
