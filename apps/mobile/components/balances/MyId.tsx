@@ -3,21 +3,21 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { QueryState } from '@/components/feedback/QueryState';
-import { Column, EmptyState, PagedList, Screen } from '@/components/ui';
+import { Column, EmptyState, PagedList, Screen, Text } from '@/components/ui';
 import { useArrangement } from '@/hooks/balances/arrangement';
 import { useBalanceCards } from '@/hooks/balances/cards';
-import { useT } from '@/i18n';
+import { useFormat, useT } from '@/i18n';
 import { arrangeCards, distanceTo } from '@/services/balances/arrange';
 import { useOnline } from '@/stores/connection';
 import { BalanceRow } from './BalanceRow';
 import { BalanceTools } from './BalanceTools';
 import { Confetti } from './Confetti';
 import { IdCard } from './IdCard';
-import { LastUpdated } from './LastUpdated';
 import { NewTierNotice } from './NewTierNotice';
 
 export function MyId(): ReactElement {
   const t = useT();
+  const format = useFormat();
   const online = useOnline();
   const balances = useBalanceCards();
   const controls = useArrangement();
@@ -47,7 +47,7 @@ export function MyId(): ReactElement {
         searching={searching}
         onSearchingChange={setSearching}
       />
-      {cards.length > 0 && (!online || balances.isError) && <LastUpdated at={balances.dataUpdatedAt} />}
+      {cards.length > 0 && (!online || balances.isError) && <Text variant="caption" tone="muted">{t('balances.updated', { when: format.dateTime(balances.dataUpdatedAt) })}</Text>}
     </Column>
   );
 

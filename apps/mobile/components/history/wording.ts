@@ -5,8 +5,10 @@ import type { LedgerEntry } from '@/services/balances/history-rows';
 
 type Part = string | null | undefined;
 
-function joined(...parts: Part[]): string {
-  return parts.filter(Boolean).join(' · ');
+/** In Arabic each part is isolated, or a reason typed in English would pull the time into its own direction. */
+function joined({ locale }: Format, ...parts: Part[]): string {
+  const given = parts.filter(Boolean);
+  return (locale.startsWith('ar') ? given.map((part) => `\u200f\u2068${part}\u2069`) : given).join(' · ');
 }
 
 /** "10 × 1.25 Gold × 2 boost" */
@@ -26,11 +28,11 @@ function titleAndCause(entry: LedgerEntry, t: Translate, format: Format): [title
   const { label, branchName: branch } = entry;
   switch (entry.kind) {
     case 'award':
-      return [joined(label, branch) || t('balances.history.award'), arithmetic(entry, t, format)];
+      return [joined(format, label, branch) || t('balances.history.award'), arithmetic(entry, t, format)];
     case 'redemption':
       return [label ?? t('balances.history.reward'), branch && t('balances.history.redeemedAt', { branch })];
     case 'undo':
-      return [t('balances.history.undone'), joined(label, branch)];
+      return [t('balances.history.undone'), joined(format, label, branch)];
     case 'correction':
       return [t(entry.points > 0 ? 'balances.history.added' : 'balances.history.removed'), label];
     case 'closing':
@@ -45,5 +47,5 @@ export function describeEntry(
 ): { title: string; detail: string } {
   const [title, cause] = titleAndCause(entry, t, format);
   const operator = entry.operatorName && t('balances.history.by', { name: entry.operatorName });
-  return { title, detail: joined(cause, format.time(entry.occurredAt), operator) };
+  return { title, detail: joined(format, cause, format.time(entry.occurredAt), operator) };
 }
