@@ -47,7 +47,11 @@ export function MyId(): ReactElement {
         searching={searching}
         onSearchingChange={setSearching}
       />
-      {cards.length > 0 && (!online || balances.isError) && <Text variant="caption" tone="muted">{t('balances.updated', { when: format.dateTime(balances.dataUpdatedAt) })}</Text>}
+      {cards.length > 0 && (!online || balances.isError) && (
+        <Text variant="caption" tone="muted">
+          {t('balances.updated', { when: format.dateTime(balances.dataUpdatedAt) })}
+        </Text>
+      )}
     </Column>
   );
 
