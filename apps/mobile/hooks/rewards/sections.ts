@@ -2,6 +2,7 @@ import type { Reward, RewardShelf } from '@loyalty/shared/contracts/rewards';
 import type { Category } from '@loyalty/shared/rules/categories';
 import { rewardStanding } from '@loyalty/shared/rules/rewards';
 import { TIERS, type Tier } from '@loyalty/shared/rules/tiers';
+import { searchFor } from '@/services/text-search';
 
 const SECTIONS = ['ready', 'almost', 'locked'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -13,20 +14,13 @@ export interface ShelvedReward {
 
 export type BrowseRow = Section | ShelvedReward;
 
-function folded(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u064b-\u065f]/g, '')
-    .toLowerCase();
-}
-
 /** Each section's name followed by its rewards, the closest to being taken first. */
 export function browseRows(
   shelves: readonly RewardShelf[],
   tier: Tier,
   filter: { search: string; category: Category | null },
 ): BrowseRow[] {
-  const words = folded(filter.search).split(/\s+/).filter(Boolean);
+  const matches = searchFor(filter.search);
   const found: Record<Section, (ShelvedReward & { distance: number })[]> = {
     ready: [],
     almost: [],
@@ -35,7 +29,7 @@ export function browseRows(
   for (const shelf of shelves) {
     if (filter.category && shelf.category !== filter.category) continue;
     for (const reward of shelf.rewards) {
-      if (!words.every((word) => folded(`${reward.title} ${shelf.name}`).includes(word))) continue;
+      if (!matches(`${reward.title} ${shelf.name}`)) continue;
       const standing = rewardStanding(reward, shelf.balance, tier);
       if (standing.kind === 'locked')
         found.locked.push({ reward, shelf, distance: TIERS.indexOf(reward.minTier) });

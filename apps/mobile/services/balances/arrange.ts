@@ -2,6 +2,7 @@ import type { BalanceCard } from '@loyalty/shared/contracts/balances';
 import type { Category } from '@loyalty/shared/rules/categories';
 import { distanceMeters, type LatLng } from '@loyalty/shared/rules/geo';
 import { toMillis } from '@loyalty/shared/rules/time';
+import { searchFor } from '@/services/text-search';
 
 export const BALANCE_ORDERS = ['recent', 'nearest', 'points', 'reward'] as const;
 export type BalanceOrder = (typeof BALANCE_ORDERS)[number];
@@ -52,22 +53,15 @@ const RANKS: Record<BalanceOrder, (card: BalanceCard, position: LatLng | null) =
   reward: shareToGo,
 };
 
-function plain(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|[\u064b-\u065f]|['’]/g, '')
-    .toLowerCase();
-}
-
 /** Closed shops come last, and ties go to the balance that moved most recently. */
 export function arrangeCards(
   cards: readonly BalanceCard[],
   { search, category, order, position }: Arrangement,
 ): BalanceCard[] {
-  const words = plain(search).split(/\s+/).filter(Boolean);
+  const matches = searchFor(search);
   return cards
     .filter((card) => category === null || card.category === category)
-    .filter((card) => words.every((word) => plain(card.name).includes(word)))
+    .filter((card) => matches(card.name))
     .map((card) => ({ card, rank: RANKS[order](card, position), movedAt: toMillis(card.updatedAt) }))
     .sort((a, b) => Number(a.card.closed) - Number(b.card.closed) || a.rank - b.rank || b.movedAt - a.movedAt)
     .map(({ card }) => card);
