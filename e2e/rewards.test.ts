@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { updateMe } from '@loyalty/shared/contracts/auth';
 import { awardPoints } from '@loyalty/shared/contracts/awards';
 import { getBalance } from '@loyalty/shared/contracts/balances';
 import { createRedemption, getRedemption, listRedemptions } from '@loyalty/shared/contracts/redemptions';
 import { createReward, listRewards } from '@loyalty/shared/contracts/rewards';
+import { CODE_LIFETIME_MS } from '@loyalty/shared/rules/rewards';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { newPerson } from '../apps/backend/test/support/fixtures';
@@ -124,6 +126,44 @@ test('a code outlasts a restart with no server, and cancelling it is free', asyn
   await phone.getByRole('button', { name: 'Redeem Flat white' }).waitFor();
   await phone.getByRole('button', { name: 'Past redemptions' }).click();
   await phone.getByText('Cancelled', { exact: true }).waitFor();
+});
+
+test('a code that runs out says that nothing was spent, and renewing needs a connection', async () => {
+  const { customer, path } = await regularWith(100);
+  const phone = await openPhone({ signedInAs: customer, path, beforeOpen: (page) => page.clock.install() });
+  await phone.getByRole('button', { name: 'Redeem Flat white' }).click();
+  await phone.getByTestId('counter-code').waitFor();
+
+  // Any reply would set the app's clock back to the server's.
+  await phone.route('**/api/**', (route) => route.abort());
+  await expect
+    .poll(async () => {
+      await phone.clock.fastForward(CODE_LIFETIME_MS);
+      return phone.getByText(/^No points were spent/).isVisible();
+    })
+    .toBe(true);
+  await phone.getByRole('button', { name: 'Get a new code' }).click();
+  await phone
+    .getByRole('dialog')
+    .getByText(/^Redeeming needs a connection/)
+    .waitFor();
+});
+
+test('staff redeem for a customer who allows spending with the card', async () => {
+  const { customer, owner, params } = await regularWith(100);
+  await customer.call(updateMe, { body: { cardSpending: true } });
+  const counter = await openPhone({
+    signedInAs: owner,
+    mode: 'business',
+    path: '/counter',
+    camera: 'denied',
+  });
+  await typeAtCounter(counter, customer.user.qrToken);
+  await counter.getByText('Can afford: Flat white').waitFor();
+  await counter.getByRole('button', { name: 'Redeem with card' }).click();
+  await counter.getByRole('button', { name: 'Redeem Flat white' }).click();
+  await counter.getByText('Hand over Flat white').waitFor();
+  expect(await customer.call(getBalance, { params })).toMatchObject({ points: 0 });
 });
 
 test('an owner starts from a suggestion, then pauses and deletes the reward', async () => {

@@ -1,5 +1,6 @@
 import type { BusinessPage } from '@loyalty/shared/contracts/business-page';
 import type { Reward } from '@loyalty/shared/contracts/rewards';
+import { meetsTier } from '@loyalty/shared/rules/tiers';
 import Gift from 'lucide-react-native/icons/gift';
 import { useState, type ReactElement } from 'react';
 import { BusinessEvents } from '@/components/events/BusinessEvents';
@@ -14,6 +15,7 @@ import { useRedeeming } from '@/hooks/redemptions/redeeming';
 import { useBusinessPage } from '@/hooks/rewards/browsing';
 import { useT } from '@/i18n';
 import { useKnownPosition } from '@/services/device/location';
+import { useMe } from '@/stores/session';
 import { makeStyles } from '@/theme';
 import { BalanceSummary } from './BalanceSummary';
 import { Branches, nearestFirst } from './Branches';
@@ -39,6 +41,10 @@ function Shopfront({ page }: { page: BusinessPage }): ReactElement {
   const styles = useStyles();
   const redeeming = useRedeeming(showRedeemFailure);
   const branches = nearestFirst(page.branches, useKnownPosition());
+  const { tier } = useMe();
+  const lockedLast = [...page.rewards].sort(
+    (a, b) => Number(meetsTier(tier, b.minTier)) - Number(meetsTier(tier, a.minTier)),
+  );
   const [detailed, setDetailed] = useState<Reward | null>(null);
   return (
     <>
@@ -51,7 +57,7 @@ function Shopfront({ page }: { page: BusinessPage }): ReactElement {
         />
         <BusinessEvents events={page.events} />
         <SectionHeader title={t('businessPage.rewards')} />
-        {page.rewards.map((reward) => (
+        {lockedLast.map((reward) => (
           <RewardTile
             key={reward.id}
             reward={reward}

@@ -6,6 +6,7 @@ interface RewardCardProps {
   icon: IconSource;
   tone: Tone;
   title: string;
+  shopName?: string;
   caption: string;
   /** From 0 to 1. */
   progress?: number;
@@ -19,6 +20,7 @@ export function RewardCard({
   icon,
   tone,
   title,
+  shopName,
   caption,
   progress,
   note,
@@ -29,8 +31,13 @@ export function RewardCard({
   const summary = (
     <Row>
       <IconTile icon={icon} tone={tone} />
-      <Column fill gap="xs">
+      <Column fill gap="xxs">
         <Text variant="label">{title}</Text>
+        {shopName ? (
+          <Text variant="caption" tone="muted">
+            {shopName}
+          </Text>
+        ) : null}
         {progress !== undefined && <ProgressBar value={progress} />}
         <Text variant="caption" tone="muted">
           {caption}

@@ -29,7 +29,8 @@ export function RewardTile({ reward, purse, redeeming, shopName, onPress }: Rewa
   const card = {
     icon: REWARD_GLYPHS[reward.icon],
     title: reward.title,
-    caption: shopName ? `${shopName} · ${cost}` : cost,
+    shopName,
+    caption: cost,
     note: shopName ? undefined : reward.description,
     onPress,
   };

@@ -81,6 +81,7 @@ export const rewards: Translation<typeof english> = {
     suggestions: 'أفكار للبداية',
     paused: 'متوقفة',
     timesRedeemed: {
+      zero: 'لم تُستبدل بعد',
       one: 'استُبدلت مرة واحدة',
       two: 'استُبدلت مرتين',
       few: 'استُبدلت %{count} مرات',

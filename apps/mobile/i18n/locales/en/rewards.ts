@@ -69,7 +69,11 @@ export const rewards = {
     emptyHint: 'Give customers something to save their points for.',
     suggestions: 'Ideas to start from',
     paused: 'Paused',
-    timesRedeemed: { one: 'Redeemed %{count} time', other: 'Redeemed %{count} times' },
+    timesRedeemed: {
+      zero: 'Not redeemed yet',
+      one: 'Redeemed %{count} time',
+      other: 'Redeemed %{count} times',
+    },
     preview: 'What customers see',
     untitled: 'Your reward',
     name: 'Title',

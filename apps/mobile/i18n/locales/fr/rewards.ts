@@ -72,7 +72,11 @@ export const rewards: Translation<typeof english> = {
     emptyHint: 'Donnez à vos clients une raison de cumuler des points.',
     suggestions: 'Des idées pour commencer',
     paused: 'En pause',
-    timesRedeemed: { one: 'Échangée %{count} fois', other: 'Échangée %{count} fois' },
+    timesRedeemed: {
+      zero: 'Pas encore échangée',
+      one: 'Échangée %{count} fois',
+      other: 'Échangée %{count} fois',
+    },
     preview: 'Ce que voient les clients',
     untitled: 'Votre récompense',
     name: 'Titre',
