@@ -37,6 +37,12 @@ export class MapAnnouncer {
     return this.announcing;
   }
 
+  /** Called by Nest before the database closes. */
+  onModuleDestroy(): Promise<void> {
+    clearTimeout(this.timer);
+    return this.announcing;
+  }
+
   private async sendNews(): Promise<void> {
     const businessIds = [...this.changed];
     this.changed.clear();

@@ -36,7 +36,7 @@ export function EventCard({ event, now, timeZone, action, children }: EventCardP
     <Card tone={live ? 'event' : undefined} testID="event-card">
       <Column gap="sm">
         <Row wrap justify="space-between">
-          <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+          <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 175 }}>
             <Badge
               tone={live ? 'live' : 'neutral'}
               icon={live ? Zap : CalendarClock}

@@ -9,7 +9,7 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { Button, EmptyState, IconButton, PagedList, Row, Screen, Text } from '@/components/ui';
 import { useServerNow } from '@/hooks/api/server-now';
 import { useOwnedEvents } from '@/hooks/events/managing';
-import { useT } from '@/i18n';
+import { useFormat, useT } from '@/i18n';
 import { useWorkplace } from '@/stores/mode';
 import { EventCard } from './EventCard';
 import { EventSheet } from './EventSheet';
@@ -17,6 +17,7 @@ import { WithdrawSheet, type Withdrawal } from './WithdrawSheet';
 
 export function ManageEvents(): ReactElement {
   const t = useT();
+  const format = useFormat();
   const { businessId, workplace } = useWorkplace();
   const timeZone = workplace.branches[0]?.timeZone ?? 'UTC';
   const events = useOwnedEvents(businessId);
@@ -70,6 +71,13 @@ export function ManageEvents(): ReactElement {
         renderItem={renderEvent}
         paging={events}
         extraData={now}
+        header={
+          format.time(now, timeZone) === format.time(now) ? undefined : (
+            <Text variant="caption" tone="muted">
+              {t('common.form.inTimeZone', { zone: timeZone.replaceAll('_', ' ') })}
+            </Text>
+          )
+        }
         empty={
           <QueryState query={events}>
             {() => (
