@@ -5,7 +5,7 @@ import { useSessionStore } from '@/stores/session';
 /** What comes before the path: a web origin, Expo Go's address, or the app's own scheme. */
 const BEFORE_PATH = /^(https?:\/\/[^/?#]*|exps?:\/\/[^/?#]*(\/--)?|[\w+.-]+:)\/*/;
 const NO_DESTINATION = /^\/($|\?|expo-development-client)/;
-const BUSINESS_TAB = /^\/(counter|customers|programme|analytics|account)\/?($|\?)/;
+const BUSINESS_TAB = /^\/(counter|programme|account)\/?($|\?)/;
 const CUSTOMER_TAB = /^\/(rewards|discover|notifications|profile)\/?($|\?)/;
 
 let waitingLink: string | null = null;

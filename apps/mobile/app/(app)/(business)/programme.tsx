@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
-import { useT } from '@/i18n';
+import { Programme } from '@/components/programme/Programme';
 
 export default function ProgrammeRoute(): ReactElement {
-  const t = useT();
-  return <Screen title={t('account.tabs.programme')} />;
+  return <Programme />;
 }

@@ -1,4 +1,54 @@
 import type { Translation } from '../../catalogue';
 import type { programme as english } from '../en/programme';
 
-export const programme: Translation<typeof english> = {};
+export const programme: Translation<typeof english> = {
+  nextStep: 'الخطوة التالية',
+  deleteHint: 'لا يمكن التراجع عن ذلك. تبقى النقاط المكتسبة كما هي.',
+  brackets: {
+    title: 'شرائح الأسعار',
+    hint: 'النقاط التي تمنحها كل فاتورة',
+    why: 'كل شريحة زر عند الصندوق: نقرة واحدة تمنح نقاطها.',
+    first: 'أنشئ شريحتك الأولى',
+    none: 'لا شرائح بعد',
+    add: 'إضافة شريحة',
+    edit: 'تعديل الشريحة',
+    delete: 'حذف الشريحة',
+    label: 'اسم الزر',
+    currency: 'العملة',
+    min: 'الفواتير من',
+    max: 'وأقل من',
+    maxHint: 'اتركه فارغًا إن لم يكن هناك حد أعلى.',
+    points: 'النقاط المكتسبة',
+    range: 'من %{min} إلى أقل من %{max}',
+    openRange: '%{min} فأكثر',
+  },
+  rewards: {
+    title: 'المكافآت',
+    hint: 'ما ينفق عليه الزبائن نقاطهم',
+    why: 'امنح زبائنك سببًا لجمع نقاطهم.',
+    first: 'أنشئ مكافأتك الأولى',
+  },
+  events: {
+    title: 'الفعاليات',
+    hint: 'عروض مؤقتة تظهر على الخريطة',
+  },
+  campaigns: {
+    title: 'الحملات',
+    hint: 'ضاعف النقاط لفترة محددة',
+    why: 'أنعش يومًا هادئًا بنقاط مضاعفة.',
+    none: 'لا حملات بعد',
+    add: 'إضافة حملة',
+    edit: 'تعديل الحملة',
+    delete: 'حذف الحملة',
+    boost: 'النقاط %{multiplier}',
+    multiplier: 'المضاعِف',
+    multiplierHint: 'من 1.1 إلى 5. عند تداخل الحملات تُطبَّق الأعلى.',
+    starts: 'البداية',
+    ends: 'النهاية',
+    branchesHint: 'لا تختر شيئًا لتطبيقها في كل الفروع.',
+    everywhere: 'كل الفروع',
+    running: 'جارية',
+    upcoming: 'قادمة',
+    ended: 'منتهية',
+  },
+};

@@ -1,1 +1,37 @@
-export const business = {};
+export const business = {
+  name: 'Business name',
+  description: 'Description (optional)',
+  branches: 'Branches',
+  firstBranch: 'Main branch',
+  branchName: 'Branch name',
+  address: 'Address',
+  addressHint: 'Include the town. Without your position, the pin goes to the town centre.',
+  useMyPosition: 'Use my position',
+  pinned: 'The pin is where you are now.',
+  position: {
+    denied: 'Location is not allowed. Allow it in settings, or go on with the address.',
+    unavailable: 'Your position was not found. Try again, or go on with the address.',
+  },
+  addBranch: 'Add a branch',
+  removeBranch: 'Remove this branch',
+  plan: 'Plan',
+  plans: {
+    starter: 'Starter',
+    growth: 'Growth',
+    multi: 'Multi',
+  },
+  caps: 'Branches: %{branches} · Staff: %{staff}',
+  unlimited: 'Unlimited branches and staff',
+  trialHint: 'The first 30 days are free, with no card needed.',
+  start: 'Start free trial',
+  billing: 'Plan & billing',
+  status: {
+    trial: 'Trial',
+    active: 'Active',
+    past_due: 'Past due',
+    canceled: 'Cancelled',
+  },
+  trialEnds: 'Your trial ends on %{date}.',
+  lapsed: 'Awards and new events stopped on %{date}. Customers can still redeem their points.',
+  noCheckout: 'Paying and changing plan are not available in the app yet.',
+};

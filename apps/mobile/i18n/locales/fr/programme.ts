@@ -1,4 +1,54 @@
 import type { Translation } from '../../catalogue';
 import type { programme as english } from '../en/programme';
 
-export const programme: Translation<typeof english> = {};
+export const programme: Translation<typeof english> = {
+  nextStep: 'Prochaine étape',
+  deleteHint: 'Cette action est définitive. Les points déjà gagnés ne changent pas.',
+  brackets: {
+    title: 'Tranches de prix',
+    hint: 'Les points gagnés selon l’addition',
+    why: 'Chaque tranche est un bouton à la caisse : un appui attribue ses points.',
+    first: 'Créer votre première tranche',
+    none: 'Aucune tranche',
+    add: 'Ajouter une tranche',
+    edit: 'Modifier la tranche',
+    delete: 'Supprimer la tranche',
+    label: 'Nom du bouton',
+    currency: 'Devise',
+    min: 'À partir de',
+    max: 'Et moins de',
+    maxHint: 'Laissez vide pour ne pas fixer de plafond.',
+    points: 'Points gagnés',
+    range: 'De %{min} à moins de %{max}',
+    openRange: '%{min} et plus',
+  },
+  rewards: {
+    title: 'Récompenses',
+    hint: 'Ce que les points permettent d’obtenir',
+    why: 'Donnez à vos clients une raison de cumuler leurs points.',
+    first: 'Créer votre première récompense',
+  },
+  events: {
+    title: 'Événements',
+    hint: 'Des offres limitées, visibles sur la carte',
+  },
+  campaigns: {
+    title: 'Campagnes',
+    hint: 'Multipliez les points pour un temps',
+    why: 'Animez un jour calme avec des points doublés.',
+    none: 'Aucune campagne',
+    add: 'Ajouter une campagne',
+    edit: 'Modifier la campagne',
+    delete: 'Supprimer la campagne',
+    boost: 'Points %{multiplier}',
+    multiplier: 'Multiplicateur',
+    multiplierHint: 'De 1,1 à 5. Si des campagnes se chevauchent, la plus forte s’applique.',
+    starts: 'Début',
+    ends: 'Fin',
+    branchesHint: 'N’en choisissez aucun pour l’appliquer partout.',
+    everywhere: 'Tous les établissements',
+    running: 'En cours',
+    upcoming: 'À venir',
+    ended: 'Terminée',
+  },
+};

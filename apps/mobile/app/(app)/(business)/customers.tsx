@@ -1,8 +1,0 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
-import { useT } from '@/i18n';
-
-export default function CustomersRoute(): ReactElement {
-  const t = useT();
-  return <Screen title={t('account.tabs.customers')} />;
-}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Setup } from '@/components/business/Setup';
+
+export default function SetupRoute(): ReactElement {
+  return <Setup />;
+}
