@@ -8,6 +8,7 @@ import { getBalance } from '@loyalty/shared/contracts/balances';
 import { createCampaign } from '@loyalty/shared/contracts/campaigns';
 import { VISIT_GAP_MS } from '@loyalty/shared/rules/awards';
 import { formatShortCode } from '@loyalty/shared/rules/codes';
+import { TRIAL_MS } from '@loyalty/shared/rules/plans';
 import { HOUR_MS } from '@loyalty/shared/rules/time';
 import { afterAll, expect, test } from 'vitest';
 import { asPerson, newPerson, type Person } from '../apps/backend/test/support/fixtures';
@@ -146,6 +147,22 @@ test('an offline award to an unknown card fails with its reason until dismissed'
   await counter.getByRole('button', { name: 'Dismiss' }).click();
   await counter.getByText('1 failed').waitFor({ state: 'detached' });
   expect(await counter.evaluate(() => Object.keys(localStorage).join())).not.toContain('award-queue:');
+});
+
+test('a counter that knows its trial has run out disables awarding, also offline', async () => {
+  const [customer, shop] = await meet();
+  const counter = await openCounter(shop, { beforeOpen: (page) => page.clock.install() });
+  await enter(counter, customer.user.shortCode);
+  await bracket(counter).waitFor();
+  await panel(counter).getByText('Maya Okafor').waitFor();
+  await counter.route('**/api/**', (route) => route.abort());
+  await counter.context().setOffline(true);
+  // In halves, since one jump may not exceed the 24 days that a timer can hold.
+  await counter.clock.fastForward(TRIAL_MS / 2);
+  await counter.clock.fastForward(TRIAL_MS / 2 + HOUR_MS);
+  await counter.getByText(/plan has lapsed/).waitFor();
+  await counter.getByRole('button', { name: /billing/i }).waitFor();
+  expect(await bracket(counter).isDisabled()).toBe(true);
 });
 
 // Last, because it moves the server's clock on.
