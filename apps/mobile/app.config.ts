@@ -28,6 +28,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', bundler: 'metro', themeColor: BRAND },
   experiments: { reactCompiler: true },
+  extra: { googleMaps: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) } },
   plugins: [
     'expo-router',
     'expo-font',

@@ -2,3 +2,5 @@ declare module '*.woff2' {
   const asset: number;
   export default asset;
 }
+
+declare module 'leaflet/dist/leaflet.css';

@@ -1,8 +1,19 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
-import { useT } from '@/i18n';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { Screen, SkeletonList } from '@/components/ui';
+
+// The sheet's gesture and animation libraries stay out of the web's first load.
+const Discover = lazy(() => import('@/components/discover/Discover'));
 
 export default function DiscoverRoute(): ReactElement {
-  const t = useT();
-  return <Screen title={t('account.tabs.discover')} />;
+  return (
+    <Suspense
+      fallback={
+        <Screen>
+          <SkeletonList />
+        </Screen>
+      }
+    >
+      <Discover />
+    </Suspense>
+  );
 }

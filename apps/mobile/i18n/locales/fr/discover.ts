@@ -1,4 +1,41 @@
 import type { Translation } from '../../catalogue';
 import type { discover as english } from '../en/discover';
 
-export const discover: Translation<typeof english> = {};
+export const discover: Translation<typeof english> = {
+  search: 'Chercher un commerce, une ville',
+  suggestions: 'Suggestions',
+  noMatch: 'Aucun résultat à ce nom',
+  noMatchHint: 'Vérifiez l’orthographe ou essayez moins de mots.',
+  filters: 'Filtres',
+  hasEvent: 'Événement en cours',
+  clearFilters: 'Effacer les filtres',
+  live: 'En cours',
+  slotsLeft: { one: '%{count} place', other: '%{count} places' },
+  endsInMinutes: 'finit dans %{minutes} min',
+  endsInHours: 'finit dans %{hours} h',
+  endsInDays: 'finit dans %{days} jours',
+  thousands: '%{number} k',
+  places: { one: '%{count} lieu', other: '%{count} lieux' },
+  placesHere: { zero: 'Aucun lieu ici', one: '%{count} lieu ici', other: '%{count} lieux ici' },
+  liveEvents: { one: '%{count} événement', other: '%{count} événements' },
+  fromCentre: 'Distances depuis le centre de la carte.',
+  lastResults: 'Derniers résultats',
+  empty: 'Déplacez la carte ou cherchez une ville.',
+  emptyFiltered: 'Rien ici ne correspond à vos filtres.',
+  nearest: 'Voir le plus proche : %{name}',
+  demoTown: 'Visiter la démo à %{name}',
+  you: 'Vous êtes ici',
+  locate: 'Afficher ma position',
+  zoomIn: 'Zoomer',
+  zoomOut: 'Dézoomer',
+  showList: 'Agrandir la liste',
+  showMap: 'Afficher la carte',
+  where: {
+    title: 'Où chercher ?',
+    unasked: 'Votre position sert à trouver les commerces proches. Le serveur ne la conserve jamais.',
+    denied: 'La localisation est désactivée. Saisissez une ville ou autorisez-la dans vos réglages.',
+    unavailable: 'Votre position est introuvable. Saisissez une ville ou réessayez.',
+    city: 'Saisir une ville',
+    useLocation: 'Utiliser ma position',
+  },
+};
