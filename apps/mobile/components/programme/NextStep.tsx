@@ -1,16 +1,15 @@
-import { listRewards } from '@loyalty/shared/contracts/rewards';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, Card, Column, Text } from '@/components/ui';
-import { useApiAll } from '@/hooks/api/queries';
 import { useBrackets } from '@/hooks/programme/brackets';
+import { useOwnedRewards } from '@/hooks/rewards/managing';
 import { useT } from '@/i18n';
 
 /** Leads a new business to its first bracket, then its first reward. */
 export function NextStep({ businessId }: { businessId: string }): ReactElement | null {
   const t = useT();
   const { data: brackets } = useBrackets(businessId);
-  const { data: rewards } = useApiAll(listRewards, { params: { businessId } });
+  const { data: rewards } = useOwnedRewards(businessId);
   if (!brackets || !rewards || (brackets.length > 0 && rewards.length > 0)) return null;
   const step = brackets.length === 0 ? 'brackets' : 'rewards';
   return (
