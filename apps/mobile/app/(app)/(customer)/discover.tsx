@@ -1,18 +1,13 @@
 import { lazy, Suspense, type ReactElement } from 'react';
-import { Screen, SkeletonList } from '@/components/ui';
+import { Screen } from '@/components/ui';
 
 // The sheet's gesture and animation libraries stay out of the web's first load.
 const Discover = lazy(() => import('@/components/discover/Discover'));
 
 export default function DiscoverRoute(): ReactElement {
+  // An animated fallback renders on every frame, which on a slow device restarts the screen's first render.
   return (
-    <Suspense
-      fallback={
-        <Screen>
-          <SkeletonList />
-        </Screen>
-      }
-    >
+    <Suspense fallback={<Screen />}>
       <Discover />
     </Suspense>
   );
