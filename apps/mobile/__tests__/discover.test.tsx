@@ -47,10 +47,6 @@ jest.mock('@/services/api/api', () => {
 jest.mock('@/services/live/live', () => ({
   live: { on: () => () => undefined, watch: () => () => undefined },
 }));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 jest.mock('expo-router', () => ({
   ...jest.requireActual('expo-router'),
   router: { push: jest.fn() },

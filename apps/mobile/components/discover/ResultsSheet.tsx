@@ -1,9 +1,8 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ListedBusiness, MapView } from '@loyalty/shared/contracts/discovery';
+import type { MapView } from '@loyalty/shared/contracts/discovery';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Zap from 'lucide-react-native/icons/zap';
-import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, FlatList, PanResponder, View } from 'react-native';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Badge, Column, Row, Text, Touchable, useBottomInset } from '@/components/ui';
 import type { Results } from '@/hooks/discover/results';
@@ -45,22 +44,16 @@ function Summary({ view, located }: { view: MapView | undefined; located: boolea
   );
 }
 
-export function ResultsList({
-  results: { view, shops },
-  located,
-  empty,
-  inSheet,
-}: ResultsProps & { inSheet?: boolean }): ReactElement {
+export function ResultsList({ results: { view, shops }, located, empty }: ResultsProps): ReactElement {
   const t = useT();
   const { colors, space } = useTheme();
   const bottomInset = useBottomInset();
-  const List = inSheet ? BottomSheetFlatList<ListedBusiness> : FlatList<ListedBusiness>;
   return (
-    <List
+    <FlatList
       testID="shops-in-view"
       data={shops.data}
-      keyExtractor={(shop: ListedBusiness) => shop.id}
-      renderItem={({ item, index }: { item: ListedBusiness; index: number }) => (
+      keyExtractor={(shop) => shop.id}
+      renderItem={({ item, index }) => (
         <ShopRow shop={item} divided={index > 0} onPress={() => openShop(item.id)} />
       )}
       ListHeaderComponent={
@@ -87,49 +80,42 @@ interface ResultsSheetProps extends ResultsProps {
   topInset: number;
 }
 
+const SWIPE_POINTS = 12;
+
+/** Rests under the map, and rises over it when its handle is tapped or swiped. */
 export function ResultsSheet({ restingHeight, topInset, ...list }: ResultsSheetProps): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const sheet = useRef<BottomSheet>(null);
   const [raised, setRaised] = useState(false);
-  const handle = (): ReactElement => (
-    <Touchable
-      aria-label={t(raised ? 'discover.showMap' : 'discover.showList')}
-      hitSlop={10}
-      onPress={() => sheet.current?.snapToIndex(raised ? 0 : 1)}
-      style={styles.handle}
-    >
-      <View style={styles.grip} />
-    </Touchable>
+  const [swipe] = useState(() =>
+    PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > SWIPE_POINTS,
+      onPanResponderMove: (_, { dy }) => setRaised(dy < 0),
+    }),
   );
   return (
-    <BottomSheet
-      ref={sheet}
-      snapPoints={[restingHeight, '100%']}
-      topInset={topInset}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      // Otherwise screen readers meet the sheet as one slider, and never its rows.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      handleComponent={handle}
-      backgroundComponent={Backing}
-      onChange={(index) => setRaised(index > 0)}
-    >
-      <ResultsList {...list} inSheet />
-    </BottomSheet>
+    <View style={[styles.sheet, raised ? { top: topInset } : { height: restingHeight }]}>
+      <View {...swipe.panHandlers}>
+        <Touchable
+          aria-label={t(raised ? 'discover.showMap' : 'discover.showList')}
+          hitSlop={10}
+          onPress={() => setRaised(!raised)}
+          style={styles.handle}
+        >
+          <View style={styles.grip} />
+        </Touchable>
+      </View>
+      <ResultsList {...list} />
+    </View>
   );
-}
-
-function Backing(): ReactElement {
-  return <View style={useStyles().backing} />;
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
-  backing: {
+  sheet: {
     position: 'absolute',
-    inset: 0,
+    start: 0,
+    end: 0,
+    bottom: 0,
     borderTopStartRadius: radius.xl,
     borderTopEndRadius: radius.xl,
     backgroundColor: colors.card,

@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 import { Screen } from '@/components/ui';
 
-// The sheet's gesture and animation libraries stay out of the web's first load.
+// The map and its clustering stay out of the web's first load.
 const Discover = lazy(() => import('@/components/discover/Discover'));
 
 export default function DiscoverRoute(): ReactElement {
