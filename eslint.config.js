@@ -28,7 +28,7 @@ const directions = [
   {
     target: `${BACKEND}/common`,
     from: BACKEND,
-    except: ['./common', './generated'],
+    except: ['./common', './generated', './paths.ts'],
     message: '`common` knows no feature.',
   },
   { target: 'packages', from: 'apps', message: 'Shared code knows neither the app nor the server.' },

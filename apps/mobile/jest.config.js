@@ -3,7 +3,6 @@ const UNTRANSPILED = [
   '\\.pnpm',
   '@?react-native',
   '@?expo',
-  '@gorhom',
   '@shopify',
   'standard-navigation',
   'lucide-react-native',

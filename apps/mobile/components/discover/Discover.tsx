@@ -85,8 +85,10 @@ export default function Discover(): ReactElement {
   return (
     <View style={styles.page}>
       {controls}
-      <View style={styles.sheetColumn}>
-        <ResultsSheet {...list} restingHeight={sheetHeight} topInset={top + CONTROLS_HEIGHT} />
+      <View style={styles.sheetLayer}>
+        <View style={styles.sheetColumn}>
+          <ResultsSheet {...list} restingHeight={sheetHeight} topInset={top + CONTROLS_HEIGHT} />
+        </View>
       </View>
       <View testID="map" style={[styles.map, { bottom: sheetHeight - radius.xl }]}>
         <ShopMap
@@ -134,7 +136,17 @@ const useStyles = makeStyles(({ colors, radius, scheme, size, space }) => {
     controls: { ...column, zIndex: 2, gap: space.xs },
     search: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter },
     inset: { paddingHorizontal: space.gutter },
-    sheetColumn: { ...column, position: 'absolute', top: 0, bottom: 0, zIndex: 1 },
+    // Two views, because browsers apply alignSelf vertically to a view that is itself absolute.
+    sheetLayer: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      start: 0,
+      end: 0,
+      zIndex: 1,
+      pointerEvents: 'box-none',
+    },
+    sheetColumn: { ...column, flex: 1 },
     map: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: MAP_COLORS[scheme].land },
     mapButtons: { position: 'absolute', end: space.gutter, bottom: radius.xl + space.md, gap: space.sm },
   };

@@ -68,7 +68,10 @@ export function useContractForm<Input extends FieldValues, Output>(
       else form.setError(path as Path<Input>, { type: 'server', message });
     }
     if (unplaced.length > 0) setError(invalid(unplaced.join(' ')));
-    else setError(failure instanceof Error ? failure : new Error(String(failure)));
+    else if (!problems.some(([, message]) => message === (failure as ApiError).message)) {
+      // Unless a field already says the very same thing.
+      setError(failure instanceof Error ? failure : new Error(String(failure)));
+    }
   }
 
   function showWholeFormProblem(errors: FieldErrors<Input>): void {
